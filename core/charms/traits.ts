@@ -1,0 +1,37 @@
+import type { Game } from '../game/indexGame';
+import { UNKNOWN_ITEM } from '../game/skills';
+import { patternKey, slotsCover } from '../game/slots';
+import type { CharmTraits, ForgedCharm } from '../game/types';
+
+/** A random charm, or the forged one that `forgedId` names. */
+export type CharmSpec = CharmTraits & { forgedId?: string };
+
+export const forgedSpec = ({ id, rarity, skills }: ForgedCharm): CharmSpec => ({
+  forgedId: id,
+  rarity,
+  skills,
+  slots: [],
+  weaponSlots: [],
+});
+
+export function charmName(game: Game, { forgedId, rarity }: CharmSpec): string {
+  const titled = forgedId
+    ? game.forgedCharmById.get(forgedId)
+    : game.charmRarities.find((row) => row.rarity === rarity);
+  return titled?.name ?? UNKNOWN_ITEM;
+}
+
+/** Equal for charms that do the same, whatever the order of their skills. */
+export function charmKey(charm: CharmTraits): string {
+  const skills = charm.skills.map(({ skillId, level }) => `${skillId}:${level}`).sort();
+  return `${charm.rarity}|${skills}|${patternKey(charm)}`;
+}
+
+/** Whether a charm has the wanted rarity, and the wanted skills and slots or better. */
+export const charmSatisfies = (charm: CharmTraits, wanted: CharmTraits): boolean =>
+  charm.rarity === wanted.rarity &&
+  wanted.skills.every((want) =>
+    charm.skills.some((skill) => skill.skillId === want.skillId && skill.level >= want.level),
+  ) &&
+  slotsCover(charm.slots, wanted.slots) &&
+  slotsCover(charm.weaponSlots, wanted.weaponSlots);

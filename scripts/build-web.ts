@@ -1,0 +1,3 @@
+import { runExpo } from './lib/expo';
+
+runExpo('export --platform web --output-dir dist');
