@@ -1,0 +1,36 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { Icon, type IconName } from '@/components/common/Icon';
+import type { TabRoutes } from '@/hooks/routes';
+import { palette, textStyles } from '@/theme/tokens';
+import { TabBarWithBanner } from './ads/TabBarWithBanner';
+import { CharmsScreen } from './charms/CharmsScreen';
+import { SearchScreen } from './search/SearchScreen';
+import { MySetsScreen } from './sets/MySetsScreen';
+import { WishlistScreen } from './wishlist/WishlistScreen';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const tabOptions = (title: string, icon: IconName): BottomTabNavigationOptions => ({
+  title,
+  headerShown: false,
+  tabBarAccessibilityLabel: title,
+  tabBarIcon: ({ color }) => <Icon name={icon} color={color} />,
+  tabBarInactiveTintColor: palette.inkMuted,
+  tabBarLabelPosition: 'below-icon',
+  tabBarLabelStyle: { fontFamily: textStyles.label.fontFamily, fontWeight: 'normal', fontSize: 11 },
+});
+
+export function MainTabs() {
+  return (
+    <Tabs.Navigator tabBar={(props) => <TabBarWithBanner {...props} />}>
+      <Tabs.Screen name="Search" component={SearchScreen} options={tabOptions('Search', 'search-outline')} />
+      <Tabs.Screen name="Charms" component={CharmsScreen} options={tabOptions('Charms', 'diamond-outline')} />
+      <Tabs.Screen name="MySets" component={MySetsScreen} options={tabOptions('My Sets', 'shield-outline')} />
+      <Tabs.Screen
+        name="Wishlist"
+        component={WishlistScreen}
+        options={tabOptions('Wishlist', 'star-outline')}
+      />
+    </Tabs.Navigator>
+  );
+}

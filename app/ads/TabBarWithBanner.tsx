@@ -1,0 +1,1 @@
+export { BottomTabBar as TabBarWithBanner } from '@react-navigation/bottom-tabs';

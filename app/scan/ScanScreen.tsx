@@ -1,0 +1,5 @@
+import { StackScreen } from '@/components/common/StackScreen';
+
+export function ScanScreen() {
+  return <StackScreen title="Scan">{null}</StackScreen>;
+}

@@ -1,0 +1,5 @@
+import { TabScreen } from '@/components/common/TabScreen';
+
+export function SearchScreen() {
+  return <TabScreen title="Search">{null}</TabScreen>;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '@/components/common/StackScreen';
+
+export function WeaponSetupScreen() {
+  return <StackScreen title="Weapon">{null}</StackScreen>;
+}

@@ -1,0 +1,5 @@
+import { StackScreen } from '@/components/common/StackScreen';
+
+export function SavedSetScreen() {
+  return <StackScreen title="Set">{null}</StackScreen>;
+}

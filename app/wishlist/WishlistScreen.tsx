@@ -1,0 +1,5 @@
+import { TabScreen } from '@/components/common/TabScreen';
+
+export function WishlistScreen() {
+  return <TabScreen title="Wishlist">{null}</TabScreen>;
+}

@@ -1,0 +1,16 @@
+import { StyleSheet, Text } from 'react-native';
+import { radius, space, textStyles, tones, type Tone } from '@/theme/tokens';
+
+export function Pill({ label, tone = 'accent' }: { label: string; tone?: Tone }) {
+  return <Text style={[styles.pill, tones[tone]]}>{label}</Text>;
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    ...textStyles.label,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    overflow: 'hidden',
+  },
+});

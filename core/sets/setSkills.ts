@@ -1,0 +1,71 @@
+import type { Game } from '../game/indexGame';
+import { levelAtPoints } from '../game/skills';
+import type { SkillLevel } from '../game/types';
+import { sum } from '../lists';
+import type { ArmorSet } from './armorSet';
+import { weaponOf } from './gear';
+import type { SearchQuery } from './query';
+
+export type ActiveSkill = SkillLevel & { requested: boolean };
+
+function skillPoints(game: Game, query: SearchQuery, set: ArmorSet): Map<string, number> {
+  const points = new Map<string, number>();
+  const add = (item?: { skills: SkillLevel[] } | null) =>
+    item?.skills.forEach(({ skillId, level }) => points.set(skillId, (points.get(skillId) ?? 0) + level));
+  set.pieceIds.forEach((id) => add(game.armorById.get(id)));
+  set.decorationIds.forEach((id) => add(game.decorationById.get(id)));
+  add(set.charm);
+  add(weaponOf(game, query));
+  return points;
+}
+
+/** The requested skills in the query's order, then the others from the highest level down. */
+export function activeSkills(game: Game, query: SearchQuery, set: ArmorSet): ActiveSkill[] {
+  const points = skillPoints(game, query, set);
+  const levelOf = (skillId: string) => {
+    const skill = game.skillById.get(skillId);
+    return skill ? levelAtPoints(skill, points.get(skillId) ?? 0) : 0;
+  };
+  const requested = query.skills.map(({ skillId, level }) => ({
+    skillId,
+    // A skill that a game update removed keeps the level that it was saved with.
+    level: game.skillById.has(skillId) ? levelOf(skillId) : level,
+    requested: true,
+  }));
+  const others = [...points.keys()]
+    .filter((skillId) => !query.skills.some((skill) => skill.skillId === skillId))
+    .map((skillId) => ({ skillId, level: levelOf(skillId), requested: false }))
+    .filter((skill) => skill.level > 0)
+    .sort((a, b) => b.level - a.level);
+  return [...requested, ...others];
+}
+
+/** For each skill, what the best decoration gives in a slot of each level. */
+function decorationYields(game: Game): Map<string, number[]> {
+  const yields = new Map<string, number[]>();
+  for (const { slotLevel, skills } of game.decorations) {
+    for (const { skillId, level } of skills) {
+      const bySlot = yields.get(skillId) ?? [0, 0, 0, 0];
+      yields.set(
+        skillId,
+        bySlot.map((best, slot) => (slot >= slotLevel ? Math.max(best, level) : best)),
+      );
+    }
+  }
+  return yields;
+}
+
+/** The highest level that each unrequested skill could reach, if it alone took the open slots. */
+export function extraSkills(game: Game, query: SearchQuery, set: ArmorSet): SkillLevel[] {
+  const points = skillPoints(game, query, set);
+  const yields = decorationYields(game);
+  const requestedIds = new Set(query.skills.map((skill) => skill.skillId));
+  return game.skills
+    .filter((skill) => !skill.piecesPerLevel && !requestedIds.has(skill.id))
+    .map((skill) => {
+      const open = skill.category === 'weapon' ? set.openWeaponSlots : set.openSlots;
+      const added = sum(open.map((slot) => yields.get(skill.id)?.[slot] ?? 0));
+      return { skillId: skill.id, level: levelAtPoints(skill, (points.get(skill.id) ?? 0) + added) };
+    })
+    .filter((skill) => skill.level > 0);
+}

@@ -1,0 +1,34 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+
+export { expect };
+
+const isLocal = (url) => !/^(http|ws)/.test(url.protocol) || url.hostname === 'localhost';
+
+/** Every test also fails on an uncaught error, and on any request for another host, which is stopped unsent. */
+export const test = base.extend({
+  page: async ({ page, context }, runTest) => {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(error.stack));
+    await context.route(
+      (url) => !isLocal(url),
+      (route) => {
+        faults.push(`request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await runTest(page);
+    expect(faults).toEqual([]);
+  },
+});
+
+export const tap = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  expect(violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))).toEqual([]);
+}

@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { GearSearchApp } from './app/GearSearchApp';
+
+registerRootComponent(GearSearchApp);
