@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { enableScreens } from 'react-native-screens';
 import type { TabRoutes } from '@/hooks/routes';
 import { palette, textStyles } from '@/theme/tokens';
 import { TabBarWithBanner } from './ads/TabBarWithBanner';
@@ -7,6 +8,9 @@ import { CharmsScreen } from './charms/CharmsScreen';
 import { SearchScreen } from './search/SearchScreen';
 import { MySetsScreen } from './sets/MySetsScreen';
 import { WishlistScreen } from './wishlist/WishlistScreen';
+
+// On by default on phones only. In a browser it keeps the keyboard's focus out of hidden tabs.
+enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
