@@ -1,0 +1,55 @@
+// Tolerant matching of recognised text against the game's names.
+
+/** Each group's characters are taken for its first, because engines confuse them. */
+const LOOKALIKES = '1il|! 0o 力カ 口ロ 一ー 工エェ 卜ト 夕タ 二ニ 八ハ 才オォ アァ イィ ツッ ヤャ ユュ ヨョ';
+const FOLDED = new Map(LOOKALIKES.split(' ').flatMap((group) => [...group].map((one) => [one, group[0]])));
+
+/** Text without what recognition gets wrong: case, width, accents, voicing marks, spaces and punctuation. */
+export const fold = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^a-z0-9/|!?ぁ-ゖァ-ヺー一-鿿]/g, '')
+    .replace(/./g, (character) => FOLDED.get(character) ?? character);
+
+/** A folded name, with a bit for each position at which a character occurs. */
+export type Entry<Item> = { item: Item; text: string; positions: Record<string, number> };
+
+const LONGEST_NAME = 30;
+const LEAST_LIKENESS = 0.6;
+
+export function entryFor<Item>(item: Item, name: string): Entry<Item> {
+  const text = fold(name).slice(0, LONGEST_NAME);
+  const positions: Record<string, number> = {};
+  for (let at = 0; at < text.length; at++) positions[text[at]] |= 1 << at;
+  return { item, text, positions };
+}
+
+/** The length of the longest common subsequence, by Hyyrö's bit-parallel method: the plain table is too slow on Hermes. */
+function sharedLength({ positions }: Entry<unknown>, characters: string[]): number {
+  let unmatched = -1;
+  for (let at = 0; at < characters.length; at++) {
+    const matches = unmatched & positions[characters[at]];
+    unmatched = (unmatched + matches) | (unmatched - matches);
+  }
+  let shared = 0;
+  for (let matched = ~unmatched; matched; matched &= matched - 1) shared++;
+  return shared;
+}
+
+/**
+ * All that a folded text may name. Unless it is exact, a name is ruled out only by explaining fewer of its
+ * characters than the likeliest does. So "?属性強化" stays open between 毒, 麻痺 and 睡眠, whatever their lengths.
+ */
+export function possibleItems<Item>(entries: readonly Entry<Item>[], text: string): Item[] {
+  const exact = entries.filter((entry) => entry.text === text);
+  if (exact.length > 0 || !text) return exact.map(({ item }) => item);
+
+  const characters = text.split('');
+  const shared = entries.map((entry) => sharedLength(entry, characters));
+  const likeness = entries.map((entry, at) => (2 * shared[at]) / (entry.text.length + text.length));
+  const best = Math.max(...likeness);
+  if (best < LEAST_LIKENESS) return [];
+  const needed = Math.min(...shared.filter((_, at) => likeness[at] === best));
+  return entries.filter((_, at) => shared[at] >= needed).map(({ item }) => item);
+}
