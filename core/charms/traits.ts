@@ -1,6 +1,6 @@
 import type { Game } from '../game/indexGame';
 import { UNKNOWN_ITEM } from '../game/skills';
-import { patternKey, slotsCover } from '../game/slots';
+import { highToLow, patternKey, slotsCover } from '../game/slots';
 import type { CharmTraits, ForgedCharm } from '../game/types';
 
 /** A random charm, or the forged one that `forgedId` names. */
@@ -35,3 +35,16 @@ export const charmSatisfies = (charm: CharmTraits, wanted: CharmTraits): boolean
   ) &&
   slotsCover(charm.slots, wanted.slots) &&
   slotsCover(charm.weaponSlots, wanted.weaponSlots);
+
+/** Equal keys, tested so that thousands of other charms are ruled out without building one. */
+export const isSameCharm = (a: CharmTraits, b: CharmTraits): boolean =>
+  charmSatisfies(a, b) && charmKey(a) === charmKey(b);
+
+/** A charm without its id or any other field of the record that holds it. */
+export const specOf = ({ forgedId, rarity, skills, slots, weaponSlots }: CharmSpec): CharmSpec => ({
+  ...(forgedId && { forgedId }),
+  rarity,
+  skills: skills.map(({ skillId, level }) => ({ skillId, level })),
+  slots: highToLow(slots),
+  weaponSlots: highToLow(weaponSlots),
+});

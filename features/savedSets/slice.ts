@@ -1,11 +1,25 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { ArmorSet } from '@/core/sets/armorSet';
+import type { SearchQuery } from '@/core/sets/query';
+import { hasSameGear, type SavedSet } from '@/core/sets/savedSet';
+import { withRecord, withoutRecord } from '../recordLists';
 
+/** Newest first. */
 export const savedSetsSlice = createSlice({
   name: 'savedSets',
-  initialState: [] as ArmorSet[],
-  reducers: {},
-  selectors: { selectSavedSets: (state) => state },
+  initialState: [] as SavedSet[],
+  reducers: {
+    savedSetsRestored: (_, { payload }: PayloadAction<SavedSet[]>) => payload,
+    setSaved: (state, { payload }: PayloadAction<SavedSet>) => withRecord(original(state)!, payload),
+    setDeleted: (state, { payload: id }: PayloadAction<string>) => withoutRecord(original(state)!, id),
+  },
+  selectors: {
+    selectSavedSets: (state) => state,
+    selectSavedSet: (state, id: string) => state.find((saved) => saved.id === id),
+    selectIsSetSaved: (state, set: ArmorSet, query: SearchQuery) =>
+      state.some((saved) => hasSameGear(saved, set, query)),
+  },
 });
 
-export const { selectSavedSets } = savedSetsSlice.selectors;
+export const { savedSetsRestored, setSaved, setDeleted } = savedSetsSlice.actions;
+export const { selectSavedSets, selectSavedSet, selectIsSetSaved } = savedSetsSlice.selectors;
