@@ -19,3 +19,6 @@ export const levelAtPoints = (skill: Skill, points: number): number =>
 
 export const sameSkillLevel = (a: SkillLevel, b: SkillLevel): boolean =>
   a.skillId === b.skillId && a.level === b.level;
+
+export const levelIn = (skills: readonly SkillLevel[], skillId: string): number =>
+  skills.find((skill) => skill.skillId === skillId)?.level ?? 0;

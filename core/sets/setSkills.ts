@@ -1,5 +1,5 @@
 import type { Game } from '../game/indexGame';
-import { levelAtPoints } from '../game/skills';
+import { levelAtPoints, levelIn } from '../game/skills';
 import type { SkillLevel } from '../game/types';
 import { sum } from '../lists';
 import type { ArmorSet } from './armorSet';
@@ -40,31 +40,21 @@ export function activeSkills(game: Game, query: SearchQuery, set: ArmorSet): Act
   return [...requested, ...others];
 }
 
-/** For each skill, what the best decoration gives in a slot of each level. */
-function decorationYields(game: Game): Map<string, number[]> {
-  const yields = new Map<string, number[]>();
-  for (const { slotLevel, skills } of game.decorations) {
-    for (const { skillId, level } of skills) {
-      const bySlot = yields.get(skillId) ?? [0, 0, 0, 0];
-      yields.set(
-        skillId,
-        bySlot.map((best, slot) => (slot >= slotLevel ? Math.max(best, level) : best)),
-      );
-    }
-  }
-  return yields;
+/** The most levels of a skill that one decoration gives in a slot. */
+function yieldIn(game: Game, slot: number, skillId: string): number {
+  const fitting = game.decorationsBySkillId.get(skillId)?.filter(({ slotLevel }) => slotLevel <= slot) ?? [];
+  return Math.max(0, ...fitting.map((decoration) => levelIn(decoration.skills, skillId)));
 }
 
 /** The highest level that each unrequested skill could reach, if it alone took the open slots. */
 export function extraSkills(game: Game, query: SearchQuery, set: ArmorSet): SkillLevel[] {
   const points = skillPoints(game, query, set);
-  const yields = decorationYields(game);
   const requestedIds = new Set(query.skills.map((skill) => skill.skillId));
   return game.skills
     .filter((skill) => !skill.piecesPerLevel && !requestedIds.has(skill.id))
     .map((skill) => {
       const open = skill.category === 'weapon' ? set.openWeaponSlots : set.openSlots;
-      const added = sum(open.map((slot) => yields.get(skill.id)?.[slot] ?? 0));
+      const added = sum(open.map((slot) => yieldIn(game, slot, skill.id)));
       return { skillId: skill.id, level: levelAtPoints(skill, (points.get(skill.id) ?? 0) + added) };
     })
     .filter((skill) => skill.level > 0);

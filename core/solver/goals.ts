@@ -1,0 +1,34 @@
+import type { Game } from '../game/indexGame';
+import { levelIn, pointsForLevel } from '../game/skills';
+import type { Decoration, SkillCategory, SkillLevel } from '../game/types';
+import type { Weapon } from '../sets/gear';
+import { ROOM_BY_LEVEL } from './room';
+
+/** A requested skill that the weapon alone does not deliver. */
+export type Goal = {
+  skillId: string;
+  category: SkillCategory;
+  /** From 1, and different for each goal of a search. */
+  number: number;
+  points: number;
+  /** The points still lacking with what is being tried on. Negative when there are too many. */
+  missing: number;
+  /** An armor skill's decoration, and its room. Goals without one are met by gear alone. */
+  decoration: Decoration | undefined;
+  room: number;
+};
+
+export type Goals = { all: Goal[]; bySkillId: Map<string, Goal> };
+
+export function goalsOf(game: Game, skills: readonly SkillLevel[], weapon: Weapon): Goals {
+  const all = skills
+    .map(({ skillId, level }, at): Goal => {
+      const skill = game.skillById.get(skillId)!;
+      const points = pointsForLevel(skill, level) - levelIn(weapon.skills, skillId);
+      const decoration = skill.category === 'armor' ? game.decorationsBySkillId.get(skillId)?.[0] : undefined;
+      const room = ROOM_BY_LEVEL[decoration?.slotLevel ?? 0];
+      return { skillId, category: skill.category, number: at + 1, points, missing: points, decoration, room };
+    })
+    .filter((goal) => goal.points > 0);
+  return { all, bySkillId: new Map(all.map((goal) => [goal.skillId, goal])) };
+}

@@ -1,0 +1,51 @@
+// Room is three counts packed into one integer: slots of level 1 or more, 2 or more, and 3.
+// A slot adds to the counts and a decoration takes from them. The decorations fit exactly when
+// no count is negative, so one addition and one mask test a whole set.
+
+const LANE_BITS = 10;
+const LANE = (1 << LANE_BITS) - 1;
+const HALF = 1 << (LANE_BITS - 1);
+
+/** The room of one slot or decoration, by its level. */
+export const ROOM_BY_LEVEL = [0, 1, 1 + (1 << LANE_BITS), 1 + (1 << LANE_BITS) + (1 << (2 * LANE_BITS))];
+
+/** A balance starts at EVEN, which keeps each count's top bit set until that count is negative. */
+export const EVEN = HALF * ROOM_BY_LEVEL[3];
+
+export const fits = (balance: number): boolean => (balance & EVEN) === EVEN;
+
+export function roomOf(slots: readonly number[]): number {
+  let room = 0;
+  for (let at = 0; at < slots.length; at++) room += ROOM_BY_LEVEL[slots[at]];
+  return room;
+}
+
+/** The three counts added up, which is the sum of slot levels. */
+export const levelsIn = (room: number): number => (room & 1023) + ((room >> 10) & 1023) + (room >> 20);
+
+/** The larger of two rooms, count by count. */
+export function widest(a: number, b: number): number {
+  const whereAWins = (((a - b + EVEN) & EVEN) >> (LANE_BITS - 1)) * LANE;
+  return (a & whereAWins) | (b & ~whereAWins);
+}
+
+/** The sum of open slot levels, when each decoration takes the smallest slot that it fits. */
+export function openLevels(balance: number): number {
+  const any = balance & 511;
+  const twos = (balance >> 10) & 511;
+  const threes = (balance >> 20) & 511;
+  const twoOrMore = twos < any ? twos : any;
+  return any + twoOrMore + (threes < twoOrMore ? threes : twoOrMore);
+}
+
+/** The open slots themselves, from high to low. */
+export function openSlots(balance: number): number[] {
+  const open: number[] = [];
+  for (let level = 3, left = balance; level > 0;) {
+    if (fits(left - ROOM_BY_LEVEL[level])) {
+      open.push(level);
+      left -= ROOM_BY_LEVEL[level];
+    } else level--;
+  }
+  return open;
+}
