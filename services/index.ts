@@ -1,4 +1,6 @@
 import { randomUUID } from 'expo-crypto';
+import { createAdSupply } from './ads/adSupply';
+import { deviceAds } from './ads/deviceAds';
 import { deviceClock } from './clock';
 import { lightTap } from './haptics';
 import { deviceStorage } from './storage/keyValueStore';
@@ -8,6 +10,7 @@ export const deviceServices = {
   newId: (): string => randomUUID(),
   lightTap,
   storage: deviceStorage,
+  ads: createAdSupply(deviceAds, deviceClock),
 };
 
 /** The outside world. Thunks get it as their third argument, so a test can swap any part. */

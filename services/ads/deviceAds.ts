@@ -1,0 +1,4 @@
+import { createLocalAds } from './localAds';
+
+/** A vendor's adapter goes here. */
+export const deviceAds = createLocalAds();
