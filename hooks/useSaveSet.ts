@@ -1,18 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { ArmorSet } from '@/core/sets/armorSet';
 import type { SearchQuery } from '@/core/sets/query';
 import { saveWithinLimit } from '@/features/entitlement/saving';
+import { useOpenHideAds } from './useOpenHideAds';
 import { useAppDispatch } from './useStore';
 
 /** Saves a set or, at the free limit, opens Hide Ads and saves it once the player unlocks. */
 export function useSaveSet(): (set: ArmorSet, query: SearchQuery) => void {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const openHideAds = useOpenHideAds();
   return useCallback(
     (set, query) => {
-      if (!dispatch(saveWithinLimit(set, query))) navigation.navigate('HideAds');
+      if (!dispatch(saveWithinLimit(set, query))) openHideAds();
     },
-    [dispatch, navigation],
+    [dispatch, openHideAds],
   );
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { createAdSupply } from './ads/adSupply';
 import { deviceAds } from './ads/deviceAds';
+import { deviceBilling } from './billing/deviceBilling';
 import { deviceClock } from './clock';
 import { lightTap } from './haptics';
+import { sharePromo } from './share/sharePromo';
 import { deviceStorage } from './storage/keyValueStore';
 
 export const deviceServices = {
@@ -11,6 +13,8 @@ export const deviceServices = {
   lightTap,
   storage: deviceStorage,
   ads: createAdSupply(deviceAds, deviceClock),
+  billing: deviceBilling,
+  sharePromo,
 };
 
 /** The outside world. Thunks get it as their third argument, so a test can swap any part. */

@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { useOpenHideAds } from '@/hooks/useOpenHideAds';
 import { Pill } from '../common/Pill';
 import { Touchable } from '../common/Touchable';
 
 export function AdButton() {
-  const navigation = useNavigation();
+  const openHideAds = useOpenHideAds();
   return (
-    <Touchable aria-label="AD: hide ads" onPress={() => navigation.navigate('HideAds')} style={styles.button}>
+    <Touchable aria-label="AD: hide ads" onPress={openHideAds} style={styles.button}>
       <Pill label="AD" tone="caution" />
     </Touchable>
   );

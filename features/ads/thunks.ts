@@ -1,6 +1,6 @@
 import { mayShowInterstitial } from '@/core/entitlement/rules';
 import type { AppThunk } from '@/store';
-import { adShown, selectAdsHidden, selectEntitlement } from '../entitlement/slice';
+import { adClosed, adShown, selectAdsHidden, selectEntitlement } from '../entitlement/slice';
 import { readClock } from '../entitlement/time';
 import { selectIsSearching } from '../search/slice';
 
@@ -27,3 +27,12 @@ export const offerInterstitial =
     if (!isDue() || selectIsSearching(getState()) || !playerIsAtRest()) return;
     if (await ads.show()) dispatch(adShown(clock.now()));
   };
+
+/** Records each closing and loads the next ad. Returns a function that stops listening. */
+export const listenToAds =
+  (): AppThunk<() => void> =>
+  (dispatch, _, { ads, clock }) =>
+    ads.onClosed(() => {
+      dispatch(adClosed(clock.now()));
+      void dispatch(preloadInterstitial());
+    });

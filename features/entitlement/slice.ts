@@ -4,6 +4,7 @@ import { adsHidden, withNoFutureAds, withShareCompleted } from '@/core/entitleme
 import type { ArmorSet } from '@/core/sets/armorSet';
 import type { SearchQuery } from '@/core/sets/query';
 
+export type StoreTask = 'buyPro' | 'restore';
 type WaitingSet = { set: ArmorSet; query: SearchQuery };
 
 const initialState = {
@@ -13,6 +14,9 @@ const initialState = {
   /** The set that the player was saving when they met the limit. */
   waitingSet: null as WaitingSet | null,
   purchasePending: false,
+  storeTask: null as StoreTask | null,
+  /** Counts grants of Pro, which tells an answer that was on its way during one from a later answer. */
+  grantCount: 0,
 };
 
 export const entitlementSlice = createSlice({
@@ -36,6 +40,25 @@ export const entitlementSlice = createSlice({
     adClosed(state, { payload: now }: PayloadAction<number>) {
       state.record.lastAdClosedAt = now;
     },
+    proGranted(state) {
+      state.record.proOwned = true;
+      state.purchasePending = false;
+      state.grantCount += 1;
+    },
+    proNotOwned(state) {
+      state.record.proOwned = false;
+      state.purchasePending = false;
+    },
+    purchaseLeftPending(state) {
+      state.purchasePending = true;
+    },
+    storeTaskChanged(state, { payload }: PayloadAction<StoreTask | null>) {
+      state.storeTask = payload;
+    },
+    /** Leaving drops the waiting set, unless a payment that would save it is still under way. */
+    offerLeft(state) {
+      if (!state.purchasePending && state.storeTask === null) state.waitingSet = null;
+    },
     waitingSetChanged(state, { payload }: PayloadAction<WaitingSet | null>) {
       state.waitingSet = payload;
     },
@@ -44,9 +67,12 @@ export const entitlementSlice = createSlice({
     selectEntitlement: (state) => state.record,
     selectAdsHidden: (state) => adsHidden(state.record, state.now),
     selectWaitingSet: (state) => state.waitingSet,
+    selectPurchasePending: (state) => state.purchasePending,
+    selectStoreTask: (state) => state.storeTask,
+    selectGrantCount: (state) => state.grantCount,
   },
 });
 
-export const { entitlementRestored, clockRead, shareCompleted, adShown, adClosed, waitingSetChanged } =
+export const { entitlementRestored, clockRead, shareCompleted, adShown, adClosed, proGranted, proNotOwned, purchaseLeftPending, storeTaskChanged, offerLeft, waitingSetChanged } =
   entitlementSlice.actions;
-export const { selectEntitlement, selectAdsHidden, selectWaitingSet } = entitlementSlice.selectors;
+export const { selectEntitlement, selectAdsHidden, selectWaitingSet, selectPurchasePending, selectStoreTask, selectGrantCount } = entitlementSlice.selectors;

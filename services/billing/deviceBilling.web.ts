@@ -1,0 +1,4 @@
+import { browserSwitch } from '../browserSwitch';
+import { createStandInBilling } from './standInBilling';
+
+export const deviceBilling = createStandInBilling(() => (navigator.onLine ? browserSwitch('store') : 'offline'));
