@@ -13,7 +13,12 @@ export function AdTip({ onPress }: { onPress: () => void }) {
   const { top } = useSafeAreaInsets();
   return (
     <Portal>
-      <Touchable aria-label={TIP} aria-live="polite" onPress={onPress} style={[styles.tip, { top: top + space.xs }]}>
+      <Touchable
+        aria-label={TIP}
+        aria-live="polite"
+        onPress={onPress}
+        style={[styles.tip, { top: top + space.xs }]}
+      >
         <Icon name="arrow-back" size={18} color={palette.onAccent} />
         <Words variant="strong" color="onAccent" style={styles.text}>
           {TIP}

@@ -12,7 +12,9 @@ export function EntitlementStatus() {
   const waitingSet = useAppSelector(selectWaitingSet);
   if (waitingSet && !adsHidden) {
     return (
-      <Callout message={`You have used your ${FREE_SET_LIMIT} free sets. Unlock more and this set is saved for you.`} />
+      <Callout
+        message={`You have used your ${FREE_SET_LIMIT} free sets. Unlock more and this set is saved for you.`}
+      />
     );
   }
   return (

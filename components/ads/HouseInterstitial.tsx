@@ -23,7 +23,9 @@ export function HouseInterstitial({ onClose, onOpenOffer }: Props) {
           <Words role="heading" variant="title">
             A build for every hunt
           </Words>
-          <Words color="inkMuted">Keep a set for each weapon and each monster, with nothing in the way.</Words>
+          <Words color="inkMuted">
+            Keep a set for each weapon and each monster, with nothing in the way.
+          </Words>
           <ProCard>
             <ActionButton look="offer" label="See Pro" onPress={onOpenOffer} style={styles.action} />
           </ProCard>

@@ -7,12 +7,21 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { Words } from '../common/Words';
 
-const BENEFITS = ['No ads, for good', `No ${FREE_SET_LIMIT}-set limit in My Sets`, 'Pay once, no subscription'];
+const BENEFITS = [
+  'No ads, for good',
+  `No ${FREE_SET_LIMIT}-set limit in My Sets`,
+  'Pay once, no subscription',
+];
 
 /** The paid offer. Children are its action. */
 export function ProCard({ children }: { children: ReactNode }) {
   return (
-    <LinearGradient colors={[palette.slate, palette.slateDeep]} start={[0, 0]} end={[1, 1]} style={styles.card}>
+    <LinearGradient
+      colors={[palette.slate, palette.slateDeep]}
+      start={[0, 0]}
+      end={[1, 1]}
+      style={styles.card}
+    >
       <Row>
         <Words variant="heading" color="onSlate" style={styles.grow}>
           Game Gear Search
@@ -32,7 +41,8 @@ export function ProCard({ children }: { children: ReactNode }) {
           </Words>
         </Row>
       ))}
-{children}</LinearGradient>
+      {children}
+    </LinearGradient>
   );
 }
 

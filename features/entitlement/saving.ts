@@ -2,7 +2,7 @@ import { maySave } from '@/core/entitlement/rules';
 import type { ArmorSet } from '@/core/sets/armorSet';
 import type { SearchQuery } from '@/core/sets/query';
 import type { AppThunk } from '@/store';
-import { selectSavedSets } from '../savedSets/slice';
+import { selectIsSetSaved, selectSavedSets } from '../savedSets/slice';
 import { saveSet } from '../savedSets/thunks';
 import { selectEntitlement, selectWaitingSet, waitingSetChanged } from './slice';
 import { readClock } from './time';
@@ -11,6 +11,7 @@ import { readClock } from './time';
 export const saveWithinLimit =
   (set: ArmorSet, query: SearchQuery): AppThunk<boolean> =>
   (dispatch, getState) => {
+    if (selectIsSetSaved(getState(), set, query)) return true;
     const now = dispatch(readClock());
     const allowed = maySave(selectEntitlement(getState()), now, selectSavedSets(getState()).length);
     dispatch(waitingSetChanged(allowed ? null : { set, query }));

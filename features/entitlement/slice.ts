@@ -73,6 +73,24 @@ export const entitlementSlice = createSlice({
   },
 });
 
-export const { entitlementRestored, clockRead, shareCompleted, adShown, adClosed, proGranted, proNotOwned, purchaseLeftPending, storeTaskChanged, offerLeft, waitingSetChanged } =
-  entitlementSlice.actions;
-export const { selectEntitlement, selectAdsHidden, selectWaitingSet, selectPurchasePending, selectStoreTask, selectGrantCount } = entitlementSlice.selectors;
+export const {
+  entitlementRestored,
+  clockRead,
+  shareCompleted,
+  adShown,
+  adClosed,
+  proGranted,
+  proNotOwned,
+  purchaseLeftPending,
+  storeTaskChanged,
+  offerLeft,
+  waitingSetChanged,
+} = entitlementSlice.actions;
+export const {
+  selectEntitlement,
+  selectAdsHidden,
+  selectWaitingSet,
+  selectPurchasePending,
+  selectStoreTask,
+  selectGrantCount,
+} = entitlementSlice.selectors;

@@ -26,8 +26,10 @@ const CANCELLED: StoreAnswer = { status: 'cancelled' };
 const PENDING: StoreAnswer = { status: 'pending' };
 
 const proId = () => readStoreSettings().proProductId;
-const isRevoked = (purchase: Purchase) => 'revocationDateIOS' in purchase && Boolean(purchase.revocationDateIOS);
-const isAcknowledged = (purchase: Purchase) => 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid;
+const isRevoked = (purchase: Purchase) =>
+  'revocationDateIOS' in purchase && Boolean(purchase.revocationDateIOS);
+const isAcknowledged = (purchase: Purchase) =>
+  'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid;
 const codeOf = (error: unknown) => (error as { code?: unknown } | null)?.code;
 
 /** Pro on the App Store and Google Play. Nothing starts until the first call. */
@@ -126,7 +128,10 @@ export function createStoreBilling(): Billing {
     const byResult = requestPurchase({
       type: 'in-app',
       request: { apple: { sku: proId() }, google: { skus: [proId()] } },
-    }).then((result) => answerFor([result ?? []].flat()) ?? withTimeLimit(byEvent, EVENT_WAIT_MS), answerForError);
+    }).then(
+      (result) => answerFor([result ?? []].flat()) ?? withTimeLimit(byEvent, EVENT_WAIT_MS),
+      answerForError,
+    );
     try {
       return await withTimeLimit(Promise.race([byEvent, byResult]), SHEET_LIMIT_MS);
     } catch {

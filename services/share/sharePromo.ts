@@ -24,7 +24,8 @@ const IOS_LOCAL_ACTIVITIES = [
 ];
 
 /** iOS ignores the exclusion of some, and renames others between versions. */
-const LOCAL_TARGET = /pasteboard|clipboard|^com\.apple\..*(copy|save|notes|reminders|journal|freeform|shortcuts)/i;
+const LOCAL_TARGET =
+  /pasteboard|clipboard|^com\.apple\..*(copy|save|notes|reminders|journal|freeform|shortcuts)/i;
 
 const outcomeFor = (target: string): ShareOutcome =>
   IOS_LOCAL_ACTIVITIES.includes(target) || LOCAL_TARGET.test(target) ? 'keptOnDevice' : 'shared';
