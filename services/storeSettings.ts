@@ -16,5 +16,5 @@ export type StoreSettings = z.infer<typeof settingsSchema>;
 export function readStoreSettings() {
   const { proProductId, links, sharePerk } = settingsSchema.parse(Constants.expoConfig?.extra?.store);
   const platform = platformSchema.parse(Platform.OS);
-  return { proProductId, link: links[platform], sharePerkOffered: sharePerk[platform] };
+  return { platform, proProductId, link: links[platform], sharePerkOffered: sharePerk[platform] };
 }

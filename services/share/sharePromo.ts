@@ -1,4 +1,4 @@
-import { Platform, Share } from 'react-native';
+import { Share } from 'react-native';
 import { openChooser } from '@/modules/share-chooser';
 import { readStoreSettings } from '../storeSettings';
 
@@ -54,6 +54,7 @@ async function shareInBrowser(message: string): Promise<ShareOutcome> {
 
 /** Takes no argument, so no user data can get into the post. After a cancel it may never settle. */
 export function sharePromo(): Promise<ShareOutcome> {
-  const share = Platform.select({ ios: shareOnIos, android: shareOnAndroid, default: shareInBrowser });
-  return share(`${PROMO_TEXT} ${readStoreSettings().link}`).catch(() => 'failed');
+  const { platform, link } = readStoreSettings();
+  const share = { ios: shareOnIos, android: shareOnAndroid, web: shareInBrowser }[platform];
+  return share(`${PROMO_TEXT} ${link}`).catch(() => 'failed');
 }
