@@ -1,5 +1,5 @@
 import { runInThisContext } from 'node:vm';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { entitlementSchema, FREE_ENTITLEMENT as FREE } from './record';
 import {
   AD_GAP_MS,
