@@ -54,3 +54,12 @@ export function charmProblem(game: Game, charm: CharmSpec): string | null {
     `This charm's slots are one of: ${patterns.join('; ')}.`
   );
 }
+
+/** As `charmProblem`, for a charm of which some fields may be missing. Only what is there is judged. */
+export function partialCharmProblem(game: Game, charm: Partial<CharmSpec>): string | null {
+  const { rarity, skills, slots, weaponSlots = [] } = charm;
+  if (rarity === undefined || !skills?.length) return null;
+  return slots
+    ? charmProblem(game, { ...charm, rarity, skills, slots, weaponSlots })
+    : skillsProblem(game, rarity, skills);
+}

@@ -1,7 +1,7 @@
 import type { Game } from '../game/indexGame';
 import { UNKNOWN_ITEM } from '../game/skills';
 import { highToLow, patternKey, slotsCover } from '../game/slots';
-import type { CharmTraits, ForgedCharm } from '../game/types';
+import type { CharmTraits, ForgedCharm, SlotPattern } from '../game/types';
 
 /** A random charm, or the forged one that `forgedId` names. */
 export type CharmSpec = CharmTraits & { forgedId?: string };
@@ -48,3 +48,6 @@ export const specOf = ({ forgedId, rarity, skills, slots, weaponSlots }: CharmSp
   slots: highToLow(slots),
   weaponSlots: highToLow(weaponSlots),
 });
+
+export const isSamePattern = (a: SlotPattern, b: SlotPattern | null): boolean =>
+  b !== null && patternKey(a) === patternKey(b);

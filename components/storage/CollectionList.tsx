@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import { selectStanding, type CollectionName } from '@/features/storage/slice';
+import { useAppSelector } from '@/hooks/useStore';
+import { space } from '@/theme/tokens';
+import { Callout } from '../common/Callout';
+import { bodyProps, ScrollBody } from '../common/ScrollBody';
+import { Words } from '../common/Words';
+import { ReadFaultCallout } from './ReadFaultCallout';
+
+type Props<Item> = {
+  name: CollectionName;
+  records: Item[];
+  renderItem: ListRenderItem<Item>;
+  header?: ReactNode;
+  empty: ReactElement;
+  ref?: Ref<FlatList<Item>>;
+};
+
+/** A stored collection's records, under whatever the player should know about its storage. */
+export function CollectionList<Item extends { id: string }>({
+  name,
+  records,
+  header,
+  empty,
+  ...props
+}: Props<Item>) {
+  const { status, unsaved, unreadable } = useAppSelector((state) => selectStanding(state, name));
+  if (status !== 'open') {
+    return (
+      <ScrollBody>
+        <ReadFaultCallout name={name} />
+      </ScrollBody>
+    );
+  }
+  const top = (header || unsaved || unreadable.length > 0) && (
+    <>
+      {unsaved && (
+        <Callout
+          tone="danger"
+          message="Your latest changes are not saved yet. Keep the app open, and free some space if this stays."
+        />
+      )}
+      {header}
+      {unreadable.length > 0 && (
+        <Words variant="caption" color="caution">
+          Entries that could not be read: {unreadable.length}. They are kept on this device as they are.
+        </Words>
+      )}
+    </>
+  );
+  return (
+    <FlatList
+      {...bodyProps}
+      {...props}
+      data={records}
+      ListHeaderComponent={top || null}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={empty}
+      initialNumToRender={7}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: space.sm } });
