@@ -22,7 +22,7 @@ export const shownReading = ({ reading, edited }: Candidate): PanelReading =>
   edited ? { status: 'valid', charm: edited } : reading;
 
 /** As much of a row as the charm editor can start from. */
-export function draftOf(candidate: Candidate): Partial<CharmSpec> {
+export function knownPart(candidate: Candidate): Partial<CharmSpec> {
   const reading = shownReading(candidate);
   if (reading.status === 'valid') return reading.charm;
   return { rarity: reading.rarity ?? undefined, skills: reading.skills };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ARTILLERY_CHARM as ARTILLERY, ATTACK_CHARM as ATTACK } from '@/testing/scanCharms';
 import { canRoll, slotPatternsFor } from '../../charms/rolls';
 import { charmKey, forgedSpec } from '../../charms/traits';
