@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import type { Candidate } from '@/core/scan/candidates/candidate';
+import type { ReviewedRow } from '@/core/scan/candidates/review';
+import { EmptyState } from '../common/EmptyState';
+import { bodyProps } from '../common/ScrollBody';
+import { CandidateRow } from './CandidateRow';
+
+type Props = { rows: ReviewedRow[]; header: ReactElement | null; onEdit: (candidate: Candidate) => void };
+
+const howToScan = (
+  <EmptyState
+    icon="tv-outline"
+    message="Charms appear here as they are read"
+    detail="Choose your game's language above. Open your charms in the game, aim at the panel of the one under the cursor, and move on each time a row appears."
+  />
+);
+
+export function CandidateRows({ rows, header, onEdit }: Props) {
+  return (
+    <FlatList
+      {...bodyProps}
+      data={rows}
+      keyExtractor={({ candidate }) => String(candidate.id)}
+      renderItem={({ item }) => <CandidateRow {...item} onEdit={onEdit} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={header ? null : howToScan}
+      windowSize={5}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import type { CharmSpec } from '@/core/charms/traits';
+import type { Candidate } from '@/core/scan/candidates/candidate';
+import { selectReview } from '@/features/scan/selectors';
+import { candidateEdited, scanEnded } from '@/features/scan/slice';
+import { registerTicked } from '@/features/scan/thunks';
+import { warnBeforeUnload } from '@/services/unloadWarning';
+import { useNaturalBreak } from './useNaturalBreak';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+/** What the player is doing. The camera runs only while that is scanning. */
+type Step =
+  | { name: 'scanning' | 'askingUnfinished' | 'askingRepeats' | 'registered' }
+  | { name: 'editing'; candidate: Candidate }
+  | { name: 'askingLeave'; action: NavigationAction };
+
+/** The ways on from the list: editing a row, registering, and leaving. */
+export function useScanFlow() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const takeBreak = useNaturalBreak();
+  const review = useAppSelector(selectReview);
+  const [step, setStep] = useState<Step>({ name: 'scanning' });
+  const hasRows = review.rows.length > 0;
+
+  const resume = () => setStep({ name: 'scanning' });
+  const edit = useCallback((candidate: Candidate) => setStep({ name: 'editing', candidate }), []);
+
+  usePreventRemove(hasRows, ({ data }) => {
+    // The editor answers Back itself.
+    if (step.name !== 'editing') setStep({ name: 'askingLeave', action: data.action });
+  });
+  useEffect(() => (hasRows ? warnBeforeUnload() : undefined), [hasRows]);
+  useEffect(() => () => void dispatch(scanEnded()), [dispatch]);
+
+  // In an effect, because the screen may be left only once it has rendered with no rows.
+  useEffect(() => {
+    if (step.name !== 'registered') return;
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Charms' }));
+    takeBreak();
+  }, [step.name, navigation, takeBreak]);
+
+  function finish(which: 'all' | 'fresh') {
+    const registered = dispatch(registerTicked(which));
+    // A second tap finds nothing left to register, and must not undo the first.
+    setStep((now) => ({ name: registered || now.name === 'registered' ? 'registered' : 'scanning' }));
+  }
+  const checkRepeats = () => (review.repeats.length > 0 ? setStep({ name: 'askingRepeats' }) : finish('all'));
+
+  return {
+    review,
+    step,
+    resume,
+    edit,
+    saveEdit({ id }: Candidate, charm: CharmSpec) {
+      dispatch(candidateEdited({ id, charm }));
+      resume();
+    },
+    finish,
+    checkRepeats,
+    register: () => (review.unfinished > 0 ? setStep({ name: 'askingUnfinished' }) : checkRepeats()),
+    leave: () => step.name === 'askingLeave' && navigation.dispatch(step.action),
+    // With no rows to come back to, saving in the editor leads straight to Charms.
+    addManually: () => navigation.dispatch(StackActions[hasRows ? 'push' : 'replace']('CharmEditor')),
+  };
+}
+
+export type ScanFlow = ReturnType<typeof useScanFlow>;
