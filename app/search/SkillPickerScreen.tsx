@@ -1,5 +1,38 @@
+import { useDeferredValue, useState } from 'react';
+import { ActionButton } from '@/components/common/ActionButton';
+import { Prompt } from '@/components/common/Prompt';
+import { SearchField } from '@/components/common/SearchField';
 import { StackScreen } from '@/components/common/StackScreen';
+import { Words } from '@/components/common/Words';
+import { PickerList } from '@/components/search/PickerList';
+import { useSkillPicks } from '@/hooks/useSkillPicks';
+import { Pill } from '@/components/common/Pill';
 
 export function SkillPickerScreen() {
-  return <StackScreen title="Skills">{null}</StackScreen>;
+  const { picks, setLevel, asking, resume, discard, confirm } = useSkillPicks();
+  const [typed, setTyped] = useState('');
+  // The field shows each letter at once, and the list follows as soon as it can.
+  const listedText = useDeferredValue(typed);
+  return (
+    <StackScreen
+      title="Skills"
+      trailing={picks.length > 0 && <Pill label={`${picks.length} picked`} />}
+      toolbar={<SearchField label="Search skills" value={typed} onChange={setTyped} />}
+      footer={<ActionButton size="large" label="Confirm" onPress={confirm} />}
+    >
+      <PickerList typed={listedText} picks={picks} onChange={setLevel} />
+      {asking && (
+        <Prompt
+          title="Discard your changes?"
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          destructive
+          onConfirm={discard}
+          onCancel={resume}
+        >
+          <Words>The skills that you changed here are not confirmed yet.</Words>
+        </Prompt>
+      )}
+    </StackScreen>
+  );
 }

@@ -12,7 +12,9 @@ export function SearchField({ label, value, onChange }: Props) {
   return (
     <Searchbar
       aria-label={label}
+      role="searchbox"
       placeholder={label}
+      placeholderTextColor={palette.inkMuted}
       value={value}
       onChangeText={onChange}
       maxLength={MAX_SEARCH_LENGTH}
@@ -31,5 +33,5 @@ export function SearchField({ label, value, onChange }: Props) {
 
 const styles = StyleSheet.create({
   field: { borderRadius: radius.md, backgroundColor: palette.ground },
-  input: { minHeight: TOUCH_TARGET, paddingLeft: 0 },
+  input: { minHeight: TOUCH_TARGET, paddingLeft: 0, color: palette.ink },
 });

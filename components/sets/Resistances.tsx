@@ -6,7 +6,7 @@ import { resistances } from '@/core/sets/setLayout';
 import { palette, radius, space } from '@/theme/tokens';
 import { Row } from '../common/Row';
 import { Words } from '../common/Words';
-import { ELEMENT_LABELS } from './gearLabels';
+import { ELEMENT_LABELS } from '@/core/sets/gearLabels';
 
 export function Resistances({ set }: { set: ArmorSet }) {
   const values = resistances(wilds, set);

@@ -6,7 +6,7 @@ import { palette, space } from '@/theme/tokens';
 import { Row } from '../common/Row';
 import { Words } from '../common/Words';
 import { SlotGlyphs } from '../gear/SlotGlyphs';
-import { PLACE_LABELS } from './gearLabels';
+import { PLACE_LABELS } from '@/core/sets/gearLabels';
 import { LabelledLine } from './LabelledLine';
 
 type Props = { gear: WornGear; action?: ReactNode; children?: ReactNode };

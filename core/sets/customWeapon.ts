@@ -34,3 +34,8 @@ export function weaponName(game: Game, query: SearchQuery): string {
   if (!base) return UNKNOWN_ITEM;
   return game.weaponTypeById.get(query.weaponTypeId ?? '')?.baseNames[base.id] ?? base.name;
 }
+
+export const removedOptionIds = (game: Game, query: SearchQuery): string[] =>
+  query.weaponMode === 'custom'
+    ? query.customWeaponOptionIds.filter((id) => !game.weaponOptionById.has(id))
+    : [];

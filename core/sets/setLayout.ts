@@ -70,12 +70,12 @@ export function setLayout(game: Game, query: SearchQuery, set: ArmorSet) {
   return { gear, unseatedIds };
 }
 
-/** Each decoration once, with its count: "Attack Jewel [1] ×2". */
-export function decorationTally(game: Game, decorationIds: readonly string[]): string[] {
-  return [...new Set(decorationIds)].map(
-    (id) => `${decorationName(game, id)} ×${decorationIds.filter((other) => other === id).length}`,
-  );
-}
+/** A decoration with its count in a list: "Attack Jewel [1] ×2". */
+export const decorationCountLabel = (game: Game, decorationIds: readonly string[], id: string): string =>
+  `${decorationName(game, id)} ×${decorationIds.filter((other) => other === id).length}`;
+
+export const decorationTally = (game: Game, decorationIds: readonly string[]): string[] =>
+  [...new Set(decorationIds)].map((id) => decorationCountLabel(game, decorationIds, id));
 
 /** In the order of ELEMENTS. */
 export const resistances = (game: Game, set: ArmorSet): number[] =>

@@ -1,5 +1,5 @@
-import type { ELEMENTS } from '@/core/game/types';
-import type { GearPlace } from '@/core/sets/setLayout';
+import type { ELEMENTS } from '../game/types';
+import type { GearPlace } from './setLayout';
 
 export const PLACE_LABELS: Record<GearPlace, string> = {
   weapon: 'Weapon',

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { wilds } from '@/core/game/wilds';
+import type { SearchQuery } from '@/core/sets/query';
+import { lacksWeaponSlots } from '@/core/sets/queryHints';
+import type { LookupOutcome } from '@/core/solver/types';
+import { ActionButton } from '../common/ActionButton';
+import { Callout } from '../common/Callout';
+import { Panel } from '../common/Panel';
+import { ScrollBody } from '../common/ScrollBody';
+import { Words } from '../common/Words';
+import { BlockingSkill } from './BlockingSkill';
+import { EditSkillsButton } from './EditSkillsButton';
+
+const ONE_IS_ENOUGH =
+  'Any one of these changes is enough, smallest sacrifice first. Tap one to search again.';
+const NONE_IS_ENOUGH =
+  'Lowering one skill is not enough. These cannot be had together at these levels, so start by dropping one.';
+
+export function BlockedBuild({ lookup, query }: { lookup: LookupOutcome; query: SearchQuery }) {
+  const navigation = useNavigation();
+  const hasBlockers = lookup.blockers.length > 0;
+  const changes = hasBlockers
+    ? lookup.blockers
+    : lookup.conflictIds.map((skillId) => ({ skillId, level: 0 }));
+  return (
+    <ScrollBody>
+      <Panel role="group" aria-label="Skills that block the build">
+        <Words role="alert" variant="subheading">
+          No obtainable charm completes this build; try lowering a skill level
+        </Words>
+        {changes.length > 0 && <Words color="inkMuted">{hasBlockers ? ONE_IS_ENOUGH : NONE_IS_ENOUGH}</Words>}
+        {changes.map((change) => (
+          <BlockingSkill key={change.skillId} {...change} />
+        ))}
+      </Panel>
+      {!lookup.complete && (
+        <Callout message="The lookup stopped after 10 s, before it had tried every skill." />
+      )}
+      <EditSkillsButton />
+      {lacksWeaponSlots(wilds, query) && (
+        <ActionButton
+          look="tinted"
+          label="Set your weapon's slots"
+          onPress={() => navigation.navigate('WeaponSetup')}
+        />
+      )}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { describeSlots } from '@/core/game/slots';
+import type { ComparedCell } from '@/core/sets/compareSets';
+import { palette, radius, space } from '@/theme/tokens';
+import { Words } from '../common/Words';
+import { SlotGlyphs } from '../gear/SlotGlyphs';
+
+type Props = ComparedCell & { rank: number };
+
+export function CompareCell({ rank, text, better, slots }: Props) {
+  const spoken = [`Set ${rank}: ${text ?? 'none'}`, slots && describeSlots(slots), better && 'better'];
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      style={[styles.cell, better && styles.better]}
+    >
+      <Words variant={better ? 'label' : 'caption'} color={better ? 'good' : 'ink'}>
+        {text ?? '–'}
+        {better && '\u00a0▲'}
+      </Words>
+      {slots && <SlotGlyphs {...slots} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, gap: space.xs, padding: space.xs, borderRadius: radius.sm },
+  better: { backgroundColor: palette.goodTint },
+});

@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { skillName } from '@/core/game/skills';
+import type { SkillLevel } from '@/core/game/types';
+import { wilds } from '@/core/game/wilds';
+import { skillLevelSet } from '@/features/search/slice';
+import { lowerSkill } from '@/features/search/thunks';
+import { useAppDispatch } from '@/hooks/useStore';
+import { palette, space } from '@/theme/tokens';
+import { IconAction } from '../common/IconAction';
+import { LevelStepper } from './LevelStepper';
+import { SkillTitle } from './SkillTitle';
+
+export const RequestedSkillRow = memo(function RequestedSkillRow({ skillId, level }: SkillLevel) {
+  const dispatch = useAppDispatch();
+  const skill = wilds.skillById.get(skillId);
+  return (
+    <View style={styles.row}>
+      <SkillTitle skill={skill} level={level} />
+      {skill && (
+        <LevelStepper
+          skill={skill}
+          level={level}
+          lowest={1}
+          onChange={(next) => dispatch(skillLevelSet({ skillId, level: next }))}
+        />
+      )}
+      <IconAction
+        icon="close"
+        label={`Remove ${skillName(wilds, skillId)}`}
+        onPress={() => dispatch(lowerSkill({ skillId, level: 0 }))}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 48,
+    marginRight: -space.md,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
+});

@@ -1,0 +1,45 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { charmKey } from '@/core/charms/traits';
+import type { LookupOutcome } from '@/core/solver/types';
+import { space } from '@/theme/tokens';
+import { Callout } from '../common/Callout';
+import { bodyProps } from '../common/ScrollBody';
+import { SectionHeading } from '../common/SectionHeading';
+import { Words } from '../common/Words';
+import { ForgedCharms } from './ForgedCharms';
+import { SuggestionCard } from './SuggestionCard';
+
+export function SuggestionList({ suggestions, forgedIds, complete }: LookupOutcome) {
+  const header = (
+    <View style={styles.header}>
+      <Callout
+        tone="accent"
+        message="No set fits with the charms you own, but one of these would complete the build."
+      />
+      {!complete && <Callout message="The lookup stopped after 10 s, so other charms may work too." />}
+      {forgedIds.length > 0 && <ForgedCharms forgedIds={forgedIds} />}
+      {suggestions.length > 0 && (
+        <View>
+          <SectionHeading title="Charms to hunt" />
+          <Words variant="caption" color="inkMuted">
+            Each can really roll. Where it says “any”, every skill will do.
+          </Words>
+        </View>
+      )}
+    </View>
+  );
+  return (
+    <FlatList
+      {...bodyProps}
+      testID="suggestion-list"
+      data={suggestions}
+      keyExtractor={charmKey}
+      renderItem={({ item, index }) => <SuggestionCard rank={index + 1} suggestion={item} />}
+      ListHeaderComponent={header}
+      initialNumToRender={5}
+      maxToRenderPerBatch={3}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: space.md } });

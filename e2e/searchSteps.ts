@@ -1,0 +1,36 @@
+import { expect, tap } from './fixtures';
+
+/** From the Search tab, adds skills that are not picked yet: `{ 'Attack Boost': 3 }`. */
+export async function pickSkills(page, levels) {
+  await tap(page, 'Add skill');
+  for (const [name, level] of Object.entries(levels)) {
+    await page.getByRole('searchbox', { name: 'Search skills' }).fill(name);
+    for (let step = 0; step < level; step++) await tap(page, `Raise ${name}`);
+  }
+  await tap(page, 'Confirm');
+}
+
+export const openWeaponSetup = (page) => page.getByRole('button', { name: /^Weapon: / }).click();
+
+export async function setWeaponSlots(page, levels) {
+  await openWeaponSetup(page);
+  await page.getByRole('radio', { name: 'Fixed slots' }).click();
+  for (const at of [0, 1, 2]) {
+    await page
+      .getByRole('radiogroup', { name: `Slot ${at + 1}` })
+      .getByRole('radio', { name: levels[at] ? `Lv ${levels[at]}` : 'None' })
+      .click();
+  }
+  await tap(page, 'Done');
+}
+
+/** Taps Search, and waits for the sets or the charm lookup. */
+export async function runSearch(page) {
+  await tap(page, 'Search');
+  await expect(page.getByRole('heading', { name: /^(Results|Charm lookup)$/ })).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+}
+
+export const resultCard = (page, rank) => page.getByRole('group', { name: `Set ${rank}`, exact: true });
+
+export const suggestionCard = (page, rank) => page.getByRole('group', { name: `Charm ${rank}`, exact: true });
