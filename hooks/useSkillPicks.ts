@@ -1,34 +1,30 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { SkillLevel } from '@/core/game/types';
 import { sameSkills, withSkillLevel } from '@/core/sets/queryEdits';
 import { queryEdited, selectQuery } from '@/features/search/slice';
+import { useBackGuard } from './useBackGuard';
+import { useGoBack } from './useGoBack';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 /** The picker's choices. They reach the query when confirmed, and are dropped only after a question. */
 export function useSkillPicks() {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { skills } = useAppSelector(selectQuery);
   const [picks, setPicks] = useState(skills);
-  const [step, setStep] = useState<'picking' | 'asking' | 'leaving'>('picking');
+  const [asking, setAsking] = useState(false);
   const changed = !sameSkills(picks, skills);
-
-  usePreventRemove(changed && step !== 'leaving', () => setStep('asking'));
-  // In an effect, because the guard above lifts only with the next render.
-  useEffect(() => {
-    if (step === 'leaving') navigation.goBack();
-  }, [step, navigation]);
+  const unguarded = useBackGuard(changed, () => (changed ? setAsking(!asking) : goBack()));
 
   return {
     picks,
     setLevel: useCallback((change: SkillLevel) => setPicks((old) => withSkillLevel(old, change)), []),
-    asking: step === 'asking',
-    resume: () => setStep('picking'),
-    discard: () => setStep('leaving'),
+    asking,
+    resume: () => setAsking(false),
+    discard: () => unguarded(goBack),
     confirm() {
       if (changed) dispatch(queryEdited({ skills: picks }));
-      setStep('leaving');
+      unguarded(goBack);
     },
   };
 }

@@ -1,12 +1,12 @@
 import { useDeferredValue, useState } from 'react';
 import { ActionButton } from '@/components/common/ActionButton';
+import { Pill } from '@/components/common/Pill';
 import { Prompt } from '@/components/common/Prompt';
 import { SearchField } from '@/components/common/SearchField';
 import { StackScreen } from '@/components/common/StackScreen';
 import { Words } from '@/components/common/Words';
 import { PickerList } from '@/components/search/PickerList';
 import { useSkillPicks } from '@/hooks/useSkillPicks';
-import { Pill } from '@/components/common/Pill';
 
 export function SkillPickerScreen() {
   const { picks, setLevel, asking, resume, discard, confirm } = useSkillPicks();

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { ActionButton } from '@/components/common/ActionButton';
 import { Panel } from '@/components/common/Panel';
 import { ScrollBody } from '@/components/common/ScrollBody';
@@ -13,6 +12,7 @@ import { weaponName } from '@/core/sets/customWeapon';
 import type { SearchQuery } from '@/core/sets/query';
 import { withWeaponMode } from '@/core/sets/queryEdits';
 import { queryEdited, selectQuery } from '@/features/search/slice';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 
 const MODES = [
@@ -21,7 +21,7 @@ const MODES = [
 ] as const;
 
 export function WeaponSetupScreen() {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const dispatch = useAppDispatch();
   const query = useAppSelector(selectQuery);
   const edit = (change: Partial<SearchQuery>) => dispatch(queryEdited(change));
@@ -36,7 +36,7 @@ export function WeaponSetupScreen() {
           onChange={(mode) => edit(withWeaponMode(wilds, query, mode))}
         />
       }
-      footer={<ActionButton size="large" label="Done" onPress={() => navigation.goBack()} />}
+      footer={<ActionButton size="large" label="Done" onPress={goBack} />}
     >
       <ScrollBody>
         {query.weaponMode === 'fixed' ? (

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import type { Working } from '@/features/search/slice';
+import { useGoBack } from '@/hooks/useGoBack';
 import { ActionButton } from '../common/ActionButton';
 import { Panel } from '../common/Panel';
 import { ScrollBody } from '../common/ScrollBody';
@@ -14,7 +14,7 @@ const STAGE_LABELS = {
 };
 
 export function SearchProgress({ stage, progress }: Working) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <ScrollBody>
       {progress !== null && (
@@ -23,7 +23,7 @@ export function SearchProgress({ stage, progress }: Working) {
           <View style={styles.track}>
             <ProgressBar aria-label="Progress" progress={progress} />
           </View>
-          <ActionButton look="tinted" label="Cancel" onPress={() => navigation.goBack()} />
+          <ActionButton look="tinted" label="Cancel" onPress={goBack} />
         </Panel>
       )}
       <WaitingCards label={STAGE_LABELS[stage]} />
