@@ -7,15 +7,15 @@ import { positionsOf } from './rolls';
 
 /** Every way to take at most one of the allowed entries from each position, with no skill twice. */
 export function picksFrom(positions: SkillLevel[][]): SkillLevel[][] {
-  let picks: SkillLevel[][] = [[]];
+  const picks: SkillLevel[][] = [[]];
   for (const entries of positions) {
-    const longer = picks.slice();
-    for (const pick of picks) {
-      for (const entry of entries) {
-        if (!pick.some((taken) => taken.skillId === entry.skillId)) longer.push(pick.concat(entry));
+    for (const pick of picks.slice()) {
+      // Two positions with the same group would give each pair twice, so they take its entries in order.
+      const from = entries.indexOf(pick[pick.length - 1]) + 1;
+      for (const entry of entries.slice(from)) {
+        if (!pick.some((taken) => taken.skillId === entry.skillId)) picks.push(pick.concat(entry));
       }
     }
-    picks = longer;
   }
   return picks;
 }
@@ -58,6 +58,7 @@ export function satisfyingRolls(game: Game, wanted: CharmTraits): number {
         (pattern) =>
           slotsCover(pattern.slots, wanted.slots) && slotsCover(pattern.weaponSlots, wanted.weaponSlots),
       );
+      if (patterns.length === 0) return 0;
       const positions = positionsOf(game, roll);
       const fillings = placements(positions, wanted.skills, (entry, want) => entry.level >= want.level).map(
         (taken) =>

@@ -14,8 +14,12 @@ export const skillLabel = (game: Game, { skillId, level }: SkillLevel): string =
 export const pointsForLevel = (skill: Skill, level: number): number =>
   skill.piecesPerLevel?.[level - 1] ?? level;
 
-export const levelAtPoints = (skill: Skill, points: number): number =>
-  skill.piecesPerLevel?.filter((pieces) => pieces <= points).length ?? Math.min(points, skill.maxLevel);
+export function levelAtPoints({ piecesPerLevel, maxLevel }: Skill, points: number): number {
+  if (!piecesPerLevel) return points < maxLevel ? points : maxLevel;
+  let level = 0;
+  while (level < maxLevel && piecesPerLevel[level] <= points) level++;
+  return level;
+}
 
 export const sameSkillLevel = (a: SkillLevel, b: SkillLevel): boolean =>
   a.skillId === b.skillId && a.level === b.level;

@@ -1,3 +1,5 @@
+import { sum } from '../lists';
+import { MOST_POINTS_IN_A_SLOT } from '../solver/weaponFit';
 import { MAX_SLOT_LEVEL, MAX_SLOTS } from './slots';
 import { ARMOR_PARTS, ELEMENTS } from './types';
 import { wilds } from './wilds';
@@ -65,7 +67,24 @@ describe('what the solver relies on', () => {
     expect(new Set(skills.map(([skill]) => skill.skillId)).size).toBe(skills.length);
   });
 
-  test('charms give no set or group bonus', () => {
-    expect(categoriesOf([...wilds.charmGroups, ...wilds.forgedCharms])).toEqual(new Set(['weapon', 'armor']));
+  test('no decoration gives more points than the weapon search allows for', () => {
+    const points = wilds.decorations.map(({ skills }) => sum(skills.map((skill) => skill.level)));
+    expect(Math.max(...points)).toBeLessThanOrEqual(MOST_POINTS_IN_A_SLOT);
+  });
+
+  test('a charm group has only weapon skills or only armor skills, each once, and forged charms only armor skills', () => {
+    for (const group of wilds.charmGroups) {
+      expect([new Set(['weapon']), new Set(['armor'])]).toContainEqual(categoriesOf([group]));
+      expect(new Set(group.skills.map((skill) => skill.skillId)).size).toBe(group.skills.length);
+    }
+    expect(categoriesOf(wilds.forgedCharms)).toEqual(new Set(['armor']));
+  });
+
+  test('levels and skill counts fit the keys that the solver packs them into', () => {
+    expect(
+      Math.max(...wilds.skills.map((skill) => skill.piecesPerLevel?.at(-1) ?? skill.maxLevel)),
+    ).toBeLessThan(8);
+    expect(Math.max(...wilds.armor.map((piece) => piece.skills.length))).toBeLessThanOrEqual(5);
+    expect(Math.max(...wilds.charmRolls.map((roll) => roll.groupIds.length))).toBeLessThanOrEqual(3);
   });
 });

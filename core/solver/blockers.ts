@@ -14,9 +14,13 @@ function withLevel(skills: SkillLevel[], skillId: string, level: number): SkillL
 export function* findBlockers(skills: SkillLevel[], isPossible: PossibilityTest): Work<SkillLevel[]> {
   const found: { blocker: SkillLevel; lost: number; at: number }[] = [];
   for (const [at, { skillId, level: asked }] of skills.entries()) {
-    // Upwards, because finding a set is quick and proving that there is none is slow: that happens once.
-    let level = -1;
-    while (level + 1 < asked && (yield* isPossible(withLevel(skills, skillId, level + 1)))) level++;
+    const works = (level: number) => isPossible(withLevel(skills, skillId, level));
+    // Most often one level less is enough, or else not even dropping the skill is.
+    let level = asked - 1;
+    if (!(yield* works(level))) {
+      level = -1;
+      while (level + 2 < asked && (yield* works(level + 1))) level++;
+    }
     if (level >= 0) found.push({ blocker: { skillId, level }, lost: asked - level, at });
   }
   return found

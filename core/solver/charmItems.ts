@@ -2,7 +2,7 @@ import type { OwnedCharm } from '../sets/armorSet';
 import type { Goals } from './goals';
 import { itemOf, keyWith, type Item } from './items';
 import type { Work } from './pacing';
-import type { WeaponFit, weaponFitter } from './weaponFit';
+import type { WeaponFit, WeaponFitter } from './weaponFit';
 
 export type FittedCharm = { charm: OwnedCharm | null; weaponFit: WeaponFit };
 
@@ -12,7 +12,7 @@ const CHARMS_TO_A_YIELD = 512;
 export function* charmItems(
   goals: Goals,
   charms: readonly OwnedCharm[],
-  fitWeapon: ReturnType<typeof weaponFitter>,
+  fitWeapon: WeaponFitter,
 ): Work<Item<FittedCharm>[]> {
   const items: Item<FittedCharm>[] = [];
   function offer(charm: OwnedCharm | null) {

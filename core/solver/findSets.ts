@@ -6,8 +6,8 @@ import { asWorn, weaponOf } from '../sets/gear';
 import type { SearchQuery } from '../sets/query';
 import { queryProblem } from '../sets/queryProblem';
 import { charmItems } from './charmItems';
-import { goalsOf } from './goals';
-import { itemOf } from './items';
+import { goalsOf, type Goals } from './goals';
+import { itemOf, type Item } from './items';
 import { DEFENSE_WEIGHT, createLeaderboard, type Leaderboard } from './leaderboard';
 import { runPaced, type Work } from './pacing';
 import { presentSets } from './presentSets';
@@ -15,23 +15,27 @@ import { shelve } from './shelves';
 import { planStages } from './stages';
 import type { Pacing, SearchOutcome } from './types';
 import { walk } from './walk';
-import { wardrobesOf } from './wardrobes';
+import { wardrobesOf, type Wardrobe } from './wardrobes';
 import { weaponFitter } from './weaponFit';
 
 /** Each round may give up this much defense. Early rounds have few pieces and often fill the list. */
 const DEFENSE_LOSS_BY_ROUND = [0, 8, Infinity];
 
-function* search(game: Game, query: SearchQuery, charms: readonly OwnedCharm[], board: Leaderboard): Work {
-  const weapon = weaponOf(game, query);
-  const goals = goalsOf(game, query.skills, weapon);
-  const charmShelves = shelve(yield* charmItems(goals, charms, weaponFitter(game, goals, weapon.slots)));
+function* search(
+  query: SearchQuery,
+  goals: Goals,
+  wardrobes: Wardrobe[],
+  charms: Work<Item[]>,
+  board: Leaderboard,
+): Work {
+  const charmShelves = shelve(yield* charms);
   if (charmShelves.length === 0) return;
 
   const toItem = (piece: ArmorPiece) => {
     const { slots, defense } = asWorn(piece, query);
     return itemOf(goals, piece, piece.skills, slots, defense * DEFENSE_WEIGHT);
   };
-  for (const wardrobe of wardrobesOf(game, query)) {
+  for (const wardrobe of wardrobes) {
     const defenses = wardrobe.map((pieces) => pieces.map((piece) => asWorn(piece, query).defense));
     const best = defenses.map((list) => Math.max(...list));
     let settledDefense = Infinity;
@@ -58,7 +62,10 @@ export async function findSets(
 ): Promise<SearchOutcome> {
   const problem = queryProblem(game, query);
   if (problem) throw new Error(problem);
+  const weapon = weaponOf(game, query);
+  const goals = goalsOf(game, query.skills, weapon);
+  const fitted = charmItems(goals, charms, weaponFitter(game, goals, weapon.slots));
   const board = createLeaderboard();
-  const complete = await runPaced(search(game, query, charms, board), pacing);
-  return { sets: presentSets(game, query, board.entries), complete };
+  const complete = await runPaced(search(query, goals, wardrobesOf(game, query), fitted, board), pacing);
+  return { sets: presentSets(game, weapon, goals, board.entries), complete };
 }

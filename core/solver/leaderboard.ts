@@ -4,7 +4,7 @@ import type { Item } from './items';
 import { openLevels } from './room';
 import { advance, type Frame } from './walk';
 
-export const MAX_RESULTS = 50;
+const MAX_RESULTS = 50;
 /** A score is defense times this, plus open slot levels, which never reach it. */
 export const DEFENSE_WEIGHT = 128;
 

@@ -11,20 +11,18 @@ import { rankSuggestions } from './suggestions';
 import type { LookupOutcome, Pacing } from './types';
 import { wardrobesOf } from './wardrobes';
 import { weaponFitter } from './weaponFit';
-import { findWorkingEffects, unbeatenEffects, unbeatenPieces } from './workingEffects';
+import { findWorkingEffects, unbeatenPieces } from './workingEffects';
 
-function effectsOf(offers: Offer[]): ArmorEffect[] {
-  const effects = new Set<ArmorEffect>();
-  for (const list of new Set(offers.map((offer) => offer.effects)))
-    for (const effect of list) effects.add(effect);
-  return [...effects];
-}
+const effectsOf = (offers: Offer[]) =>
+  ([] as ArmorEffect[]).concat(...new Set(offers.map((offer) => offer.effects)));
 
 /** Fills in the outcome as each part of it is proven, so that a lookup cut short says nothing false. */
 function* lookUp(game: Game, query: SearchQuery, outcome: LookupOutcome): Work {
   const weapon = weaponOf(game, query);
   const goals = goalsOf(game, query.skills, weapon);
-  const wardrobes = wardrobesOf(game, query).map((wardrobe) => unbeatenPieces(goals, query, wardrobe));
+  const wardrobes = wardrobesOf(game, query).map((wardrobe) =>
+    wardrobe.map((pieces) => unbeatenPieces(goals, query, pieces)),
+  );
   if (wardrobes.length === 0) {
     outcome.impossible = outcome.noArmorLeft = true;
     return;
@@ -37,13 +35,16 @@ function* lookUp(game: Game, query: SearchQuery, outcome: LookupOutcome): Work {
   }));
   const forgedEffects = [...new Set(forged.map(({ effect }) => effect))];
 
-  function* obtainable(skills: SkillLevel[]): Work<{ offers: Offer[]; effects: ArmorEffect[] }> {
+  function* obtainable(
+    skills: SkillLevel[],
+    enoughPicks: number,
+  ): Work<{ offers: Offer[]; effects: ArmorEffect[] }> {
     const fitWeapon = weaponFitter(game, goalsOf(game, skills, weapon), weapon.slots);
-    const offers = yield* usableOffers(allOffers, fitWeapon);
+    const offers = yield* usableOffers(allOffers, fitWeapon, enoughPicks);
     return { offers, effects: effectsOf(offers).concat(fitWeapon([], []) ? forgedEffects : []) };
   }
 
-  const { offers, effects } = yield* obtainable(query.skills);
+  const { offers, effects } = yield* obtainable(query.skills, Infinity);
   const working = new Set<ArmorEffect>();
   yield* findWorkingEffects(goals, query, wardrobes, effects, working);
   outcome.forgedIds = forged.filter(({ effect }) => working.has(effect)).map(({ id }) => id);
@@ -53,17 +54,17 @@ function* lookUp(game: Game, query: SearchQuery, outcome: LookupOutcome): Work {
   }
   outcome.impossible = true;
 
-  const strongestByWeaponSkills = new Map<string, ArmorEffect[]>();
+  const effectsByWeaponSkills = new Map<string, ArmorEffect[]>();
   function* isPossible(skills: SkillLevel[]): Work<boolean> {
     const weaponSkills = skills.filter(({ skillId }) => game.skillById.get(skillId)!.category === 'weapon');
     const key = JSON.stringify(weaponSkills);
-    if (!strongestByWeaponSkills.has(key)) {
-      strongestByWeaponSkills.set(key, unbeatenEffects(goals, (yield* obtainable(weaponSkills)).effects));
+    if (!effectsByWeaponSkills.has(key)) {
+      effectsByWeaponSkills.set(key, (yield* obtainable(weaponSkills, 1)).effects);
     }
-    const strongest = strongestByWeaponSkills.get(key)!;
+    const candidates = effectsByWeaponSkills.get(key)!;
     const found = new Set<ArmorEffect>();
-    if (strongest.length > 0)
-      yield* findWorkingEffects(goalsOf(game, skills, weapon), query, wardrobes, strongest, found, 1);
+    if (candidates.length > 0)
+      yield* findWorkingEffects(goalsOf(game, skills, weapon), query, wardrobes, candidates, found, 1);
     return found.size > 0;
   }
   outcome.blockers = yield* findBlockers(query.skills, isPossible);

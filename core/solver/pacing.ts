@@ -1,7 +1,7 @@
 import type { Pacing } from './types';
 
 const SLICE_MS = 8;
-export const TIME_LIMIT_MS = 10_000;
+const TIME_LIMIT_MS = 10_000;
 
 /** Work that can be paused. It yields about once a millisecond, since a yield costs as much as ten steps. */
 export type Work<Result = void> = Generator<void, Result, void>;

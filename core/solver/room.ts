@@ -1,16 +1,14 @@
 // Room is three counts packed into one integer: slots of level 1 or more, 2 or more, and 3.
 // A slot adds to the counts and a decoration takes from them. The decorations fit exactly when
 // no count is negative, so one addition and one mask test a whole set.
-
-const LANE_BITS = 10;
-const LANE = (1 << LANE_BITS) - 1;
-const HALF = 1 << (LANE_BITS - 1);
+// The numbers are written out, since Hermes would load a named constant on every use.
+// Each count has ten bits, of which the top one (512) is its sign.
 
 /** The room of one slot or decoration, by its level. */
-export const ROOM_BY_LEVEL = [0, 1, 1 + (1 << LANE_BITS), 1 + (1 << LANE_BITS) + (1 << (2 * LANE_BITS))];
+export const ROOM_BY_LEVEL = [0, 1, 1 + (1 << 10), 1 + (1 << 10) + (1 << 20)];
 
 /** A balance starts at EVEN, which keeps each count's top bit set until that count is negative. */
-export const EVEN = HALF * ROOM_BY_LEVEL[3];
+export const EVEN = 512 * ROOM_BY_LEVEL[3];
 
 export const fits = (balance: number): boolean => (balance & EVEN) === EVEN;
 
@@ -20,12 +18,18 @@ export function roomOf(slots: readonly number[]): number {
   return room;
 }
 
+/** A balance of up to seven slots, as a number below 512. */
+export const balanceKey = (balance: number): number =>
+  (balance & 7) + ((balance >> 7) & 56) + ((balance >> 14) & 448);
+
+export const slotsLeft = (balance: number): number => balance & 511;
+
 /** The three counts added up, which is the sum of slot levels. */
 export const levelsIn = (room: number): number => (room & 1023) + ((room >> 10) & 1023) + (room >> 20);
 
 /** The larger of two rooms, count by count. */
 export function widest(a: number, b: number): number {
-  const whereAWins = (((a - b + EVEN) & EVEN) >> (LANE_BITS - 1)) * LANE;
+  const whereAWins = (((a - b + EVEN) & EVEN) >> 9) * 1023;
   return (a & whereAWins) | (b & ~whereAWins);
 }
 

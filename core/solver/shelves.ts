@@ -27,20 +27,14 @@ export function measureShelf(shelf: Shelf): void {
   }
 }
 
-export function shelve<Source>(items: readonly Item<Source>[]): Shelf<Source>[] {
+/** Shelves items, with the beaten ones filed under the rest unless `add` does otherwise. */
+export function shelve<Source>(items: readonly Item<Source>[], add = insertItem<Source>): Shelf<Source>[] {
   const byKey = new Map<number, Shelf<Source>>();
   for (const item of items) {
-    const shelf = byKey.get(item.fixedKey);
-    if (shelf) shelf.first = insertItem(shelf.first, item);
-    else
-      byKey.set(item.fixedKey, {
-        room: 0,
-        levels: 0,
-        merit: 0,
-        score: 0,
-        fixedGrants: item.fixedGrants,
-        first: item,
-      });
+    const { fixedKey, fixedGrants } = item;
+    const shelf = byKey.get(fixedKey);
+    if (shelf) shelf.first = add(shelf.first, item);
+    else byKey.set(fixedKey, { room: 0, levels: 0, merit: 0, score: 0, fixedGrants, first: item });
   }
   const shelves = [...byKey.values()];
   shelves.forEach(measureShelf);

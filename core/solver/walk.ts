@@ -29,7 +29,7 @@ export type Purpose = {
   visit(charmFrame: Frame): boolean;
 };
 
-const STEPS_TO_A_YIELD = 128;
+const STEPS_TO_A_YIELD = 32;
 const EVEN_LEVELS = levelsIn(EVEN);
 
 /** Moves to the next item that could still reach the floor, and leaves the new totals in the child frame. */

@@ -2,7 +2,7 @@ import type { ArmorPiece } from '../game/types';
 import { asWorn } from '../sets/gear';
 import type { SearchQuery } from '../sets/query';
 import type { Goals } from './goals';
-import { afterSuccess, itemOf, type Item } from './items';
+import { itemOf, type Item } from './items';
 import type { Work } from './pacing';
 import type { ArmorEffect } from './rollOffers';
 import { measureShelf, shelve, type Shelf } from './shelves';
@@ -14,33 +14,30 @@ import type { Wardrobe } from './wardrobes';
 const shelvePieces = (goals: Goals, query: SearchQuery, pieces: ArmorPiece[]) =>
   shelve(pieces.map((piece) => itemOf(goals, piece, piece.skills, asWorn(piece, query).slots, 0)));
 
-const shelveEffects = (goals: Goals, effects: ArmorEffect[]) =>
-  shelve(effects.map((effect) => itemOf(goals, effect, effect.skills, effect.slots, 0)));
-
-function unbeaten<Source>(shelves: Shelf<Source>[]): Source[] {
-  const sources: Source[] = [];
-  for (const shelf of shelves)
-    for (let item = shelf.first; item !== null; item = item.next) sources.push(item.source);
-  return sources;
+/** Few effects beat one another, so comparing thousands of them costs more than it saves. */
+function prepend<Source>(first: Item<Source> | null, item: Item<Source>): Item<Source> {
+  item.next = first;
+  return item;
 }
 
 /** What is beaten for some goals stays beaten when they are lowered, so it can be dropped once. */
-export const unbeatenPieces = (goals: Goals, query: SearchQuery, wardrobe: Wardrobe): Wardrobe =>
-  wardrobe.map((pieces) => unbeaten(shelvePieces(goals, query, pieces)));
-
-export const unbeatenEffects = (goals: Goals, effects: ArmorEffect[]) =>
-  unbeaten(shelveEffects(goals, effects));
-
-/** Takes an item off its shelf, and puts those that it beat in its place. */
-function retire(shelf: Shelf, item: Item): Item | null {
-  const following = afterSuccess(item);
-  let before = shelf.first!;
-  if (before === item) shelf.first = following;
-  else {
-    while (before.next !== item) before = before.next!;
-    before.next = following;
+export function unbeatenPieces(goals: Goals, query: SearchQuery, pieces: ArmorPiece[]): ArmorPiece[] {
+  const unbeaten: ArmorPiece[] = [];
+  for (const shelf of shelvePieces(goals, query, pieces)) {
+    for (let item = shelf.first; item !== null; item = item.next) unbeaten.push(item.source);
   }
-  return following;
+  return unbeaten;
+}
+
+function keepOnlyDoubtful(shelf: Shelf<ArmorEffect>, working: Set<ArmorEffect>): void {
+  let kept: Item<ArmorEffect> | null = null;
+  for (let item = shelf.first; item !== null;) {
+    const { next } = item;
+    if (!working.has(item.source)) kept = prepend(kept, item);
+    item = next;
+  }
+  shelf.first = kept;
+  measureShelf(shelf);
 }
 
 /** Adds to `working` each effect that completes the goals with some armor, in one pass, up to `enough` of them. */
@@ -52,7 +49,10 @@ export function* findWorkingEffects(
   working: Set<ArmorEffect>,
   enough = effects.length,
 ): Work {
-  const charmShelves = shelveEffects(goals, effects);
+  const charmShelves = shelve(
+    effects.map((effect) => itemOf(goals, effect, effect.skills, effect.slots, 0)),
+    prepend,
+  );
   for (const wardrobe of wardrobes) {
     if (working.size >= enough) return;
     const parts = wardrobe.map((pieces) => shelvePieces(goals, query, pieces));
@@ -62,14 +62,11 @@ export function* findWorkingEffects(
       floor: 0,
       visit(frame: Frame) {
         const before = working.size;
-        while (working.size < enough && advance(frame, 0)) {
-          working.add(frame.item!.source as ArmorEffect);
-          frame.cursor = retire(frame.branch!.shelf, frame.item!);
-        }
+        while (working.size < enough && advance(frame, 0)) working.add(frame.item!.source as ArmorEffect);
         if (working.size >= enough) purpose.floor = Infinity;
         else if (working.size > before) {
           // The charms still in doubt are weaker, so the bounds tighten.
-          charmShelves.forEach(measureShelf);
+          for (const shelf of charmShelves) keepOnlyDoubtful(shelf, working);
           stages.forEach(measureStage);
         }
         return false;

@@ -1,13 +1,20 @@
 import { z } from 'zod';
 import { MAX_SLOT_LEVEL, MAX_SLOTS } from '@/core/game/slots';
 import { wilds } from '@/core/game/wilds';
+import { uniqueBy } from '@/core/lists';
 import { searchQuerySchema, skillLevelSchema } from '@/core/sets/query';
 import { queryProblem } from '@/core/sets/queryProblem';
 import type { SearchCases } from './answerCases';
 import { readJsonFile } from './cli';
 
 const slots = z.array(z.int().min(1).max(MAX_SLOT_LEVEL)).max(MAX_SLOTS).default([]);
-const skills = z.array(skillLevelSchema.extend({ level: z.int().min(1) })).max(3);
+const skills = z
+  .array(skillLevelSchema.extend({ level: z.int().min(1) }))
+  .max(3)
+  .refine(
+    (list) => uniqueBy(list, (skill) => skill.skillId).length === list.length,
+    'A skill is on a charm twice',
+  );
 
 const casesSchema = z.object({
   boxes: z.record(
