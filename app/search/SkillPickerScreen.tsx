@@ -1,6 +1,5 @@
 import { useDeferredValue, useState } from 'react';
 import { ActionButton } from '@/components/common/ActionButton';
-import { Pill } from '@/components/common/Pill';
 import { Prompt } from '@/components/common/Prompt';
 import { SearchField } from '@/components/common/SearchField';
 import { StackScreen } from '@/components/common/StackScreen';
@@ -15,8 +14,7 @@ export function SkillPickerScreen() {
   const listedText = useDeferredValue(typed);
   return (
     <StackScreen
-      title="Skills"
-      trailing={picks.length > 0 && <Pill label={`${picks.length} picked`} />}
+      title={picks.length > 0 ? `Skills · ${picks.length} picked` : 'Skills'}
       toolbar={<SearchField label="Search skills" value={typed} onChange={setTyped} />}
       footer={<ActionButton size="large" label="Confirm" onPress={confirm} />}
     >

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { noticeDismissed, selectNotice } from '@/features/notices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { TOUCH_TARGET } from '@/theme/tokens';
 
 const SHOWN_MS = 5000;
 
@@ -18,7 +19,7 @@ export function NoticeBar() {
       visible
       duration={SHOWN_MS}
       onDismiss={dismiss}
-      action={undo && { label: 'Undo', onPress: () => dispatch(undo) }}
+      action={undo && { label: 'Undo', onPress: () => dispatch(undo), contentStyle: styles.undo }}
       wrapperStyle={styles.aboveFooter}
     >
       {message}
@@ -26,4 +27,7 @@ export function NoticeBar() {
   );
 }
 
-const styles = StyleSheet.create({ aboveFooter: { bottom: 0, paddingBottom: 0 } });
+const styles = StyleSheet.create({
+  aboveFooter: { bottom: 0, paddingBottom: 0 },
+  undo: { minHeight: TOUCH_TARGET },
+});

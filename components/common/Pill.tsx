@@ -12,5 +12,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.md,
     overflow: 'hidden',
+    flexShrink: 1,
   },
 });

@@ -16,7 +16,7 @@ export const SlotGlyphs = memo(function SlotGlyphs({ slots = [], weaponSlots = [
   }
   const draw = (levels: number[], kind: 'weapon' | 'armor') =>
     levels.map((level, at) => (
-      <Text key={kind + at} allowFontScaling={false} style={[styles.glyph, styles[kind]]}>
+      <Text key={kind + at} allowFontScaling={false} style={[styles.glyph, glyphShapes[kind]]}>
         {level}
       </Text>
     ));
@@ -44,6 +44,9 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     overflow: 'hidden',
   },
+});
+
+export const glyphShapes = StyleSheet.create({
   weapon: { ...tones.caution, borderColor: palette.caution, borderRadius: 3 },
   armor: { ...tones.accent, borderColor: palette.accent, borderRadius: radius.round },
 });

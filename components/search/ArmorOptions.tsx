@@ -24,7 +24,7 @@ export function ArmorOptions({ query }: { query: SearchQuery }) {
       <SectionHeading title="Armor" />
       <SwitchRow
         label="Transcended"
-        detail="Use each piece's Transcended defense and slots"
+        detail="Upgraded defense and slots"
         on={query.transcended}
         onChange={(transcended) => dispatch(queryEdited({ transcended }))}
       />
@@ -38,7 +38,7 @@ export function ArmorOptions({ query }: { query: SearchQuery }) {
         <Words variant="strong">Excluded pieces</Words>
         {query.excludedPieceIds.length === 0 && (
           <Words variant="caption" color="inkMuted">
-            None. Open a result&apos;s Details to leave out a piece that you lack.
+            None. Exclude a piece from a result&apos;s Details.
           </Words>
         )}
         <Row wrap gap="xs">

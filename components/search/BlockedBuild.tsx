@@ -12,7 +12,7 @@ import { BlockingSkill } from './BlockingSkill';
 import { EditSkillsButton } from './EditSkillsButton';
 
 const ONE_IS_ENOUGH =
-  'Any one of these changes is enough, smallest sacrifice first. Tap one to search again.';
+  'Any one of these changes lets a charm complete it, smallest sacrifice first. Tap one to search again.';
 const NONE_IS_ENOUGH =
   'Lowering one skill is not enough. These cannot be had together at these levels, so start by dropping one.';
 

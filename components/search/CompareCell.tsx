@@ -5,10 +5,15 @@ import { palette, radius, space } from '@/theme/tokens';
 import { Words } from '../common/Words';
 import { SlotGlyphs } from '../gear/SlotGlyphs';
 
-type Props = ComparedCell & { rank: number };
+type Props = ComparedCell & {
+  rank: number;
+  /** Whether the sets differ in this row. */ differs: boolean;
+  large?: boolean;
+};
 
-export function CompareCell({ rank, text, better, slots }: Props) {
+export function CompareCell({ rank, text, better, slots, differs, large }: Props) {
   const spoken = [`Set ${rank}: ${text ?? 'none'}`, slots && describeSlots(slots), better && 'better'];
+  const variant = differs ? 'label' : 'caption';
   return (
     <View
       accessible
@@ -16,7 +21,7 @@ export function CompareCell({ rank, text, better, slots }: Props) {
       aria-label={spoken.filter(Boolean).join(', ')}
       style={[styles.cell, better && styles.better]}
     >
-      <Words variant={better ? 'label' : 'caption'} color={better ? 'good' : 'ink'}>
+      <Words variant={large ? 'heading' : variant} color={better ? 'good' : 'ink'}>
         {text ?? '–'}
         {better && '\u00a0▲'}
       </Words>

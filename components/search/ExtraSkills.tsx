@@ -5,7 +5,7 @@ import { wilds } from '@/core/game/wilds';
 import type { ArmorSet } from '@/core/sets/armorSet';
 import type { SearchQuery } from '@/core/sets/query';
 import { extraSkills } from '@/core/sets/setSkills';
-import { CATEGORY_TITLES, SKILL_CATEGORIES } from '@/core/sets/skillCatalog';
+import { CATEGORY_TITLES } from '@/core/sets/skillCatalog';
 import { space } from '@/theme/tokens';
 import { Pill } from '../common/Pill';
 import { Row } from '../common/Row';
@@ -14,10 +14,12 @@ import { Words } from '../common/Words';
 export function ExtraSkills({ set, query }: { set: ArmorSet; query: SearchQuery }) {
   const groups = useMemo(() => {
     const extras = extraSkills(wilds, query, set);
-    return SKILL_CATEGORIES.map((category) => ({
-      category,
-      skills: extras.filter(({ skillId }) => wilds.skillById.get(skillId)?.category === category),
-    })).filter(({ skills }) => skills.length > 0);
+    return (['armor', 'weapon'] as const)
+      .map((category) => ({
+        category,
+        skills: extras.filter(({ skillId }) => wilds.skillById.get(skillId)?.category === category),
+      }))
+      .filter(({ skills }) => skills.length > 0);
   }, [query, set]);
   return (
     <View role="group" aria-label="Extra skills" style={styles.extras}>

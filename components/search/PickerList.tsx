@@ -36,7 +36,7 @@ export const PickerList = memo(function PickerList({ typed, picks, onChange }: P
     <View style={styles.inset}>
       <Segments label="Category" choices={CATEGORY_CHOICES} value={browsed} onChange={setBrowsed} />
       <Words variant="caption" color="inkMuted">
-        Tick a skill for its top level, or tap + to go up from 1.
+        Tick for the top level, or tap + to start at 1.
       </Words>
     </View>
   );

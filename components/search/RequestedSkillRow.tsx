@@ -17,27 +17,32 @@ export const RequestedSkillRow = memo(function RequestedSkillRow({ skillId, leve
   return (
     <View style={styles.row}>
       <SkillTitle skill={skill} level={level} />
-      {skill && (
-        <LevelStepper
-          skill={skill}
-          level={level}
-          lowest={1}
-          onChange={(next) => dispatch(skillLevelSet({ skillId, level: next }))}
+      <View style={styles.controls}>
+        {skill && (
+          <LevelStepper
+            skill={skill}
+            level={level}
+            lowest={1}
+            onChange={(next) => dispatch(skillLevelSet({ skillId, level: next }))}
+          />
+        )}
+        <IconAction
+          icon="close"
+          label={`Remove ${skillName(wilds, skillId)}`}
+          onPress={() => dispatch(lowerSkill({ skillId, level: 0 }))}
         />
-      )}
-      <IconAction
-        icon="close"
-        label={`Remove ${skillName(wilds, skillId)}`}
-        onPress={() => dispatch(lowerSkill({ skillId, level: 0 }))}
-      />
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', marginLeft: 'auto' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     minHeight: 48,
     marginRight: -space.md,
     borderTopWidth: 1,

@@ -5,6 +5,7 @@ import { space } from '@/theme/tokens';
 import { Callout } from '../common/Callout';
 import { bodyProps } from '../common/ScrollBody';
 import { Words } from '../common/Words';
+import { SlotLegend } from '../gear/SlotLegend';
 import { ResultCard } from './ResultCard';
 
 export function ResultList({ sets, complete, query }: SearchOutcome & { query: SearchQuery }) {
@@ -24,6 +25,7 @@ export function ResultList({ sets, complete, query }: SearchOutcome & { query: S
           <Words variant="caption" color="inkMuted">
             {count}, by defense, then open slots. Skills with + come free.
           </Words>
+          <SlotLegend />
         </View>
       }
       // One card fills half a screen, and small batches leave the thread free for taps.
@@ -35,4 +37,4 @@ export function ResultList({ sets, complete, query }: SearchOutcome & { query: S
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.sm } });
+const styles = StyleSheet.create({ header: { gap: space.xs } });

@@ -9,6 +9,7 @@ import { ActionButton } from '../common/ActionButton';
 import { Panel } from '../common/Panel';
 import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
+import { Words } from '../common/Words';
 import { CharmSummary } from '../gear/CharmSummary';
 import { Disclosure } from './Disclosure';
 import { SuggestionPreview } from './SuggestionPreview';
@@ -28,6 +29,11 @@ export const SuggestionCard = memo(function SuggestionCard({ rank, suggestion }:
           freePositions={suggestion.exampleSkills.length - suggestion.skills.length}
         />
       </Touchable>
+      {suggestion.skills.length === 0 && (
+        <Words variant="caption" color="inkMuted">
+          Its slots alone are enough.
+        </Words>
+      )}
       <Row wrap style={styles.actions}>
         <Disclosure
           label="Best set"

@@ -6,6 +6,7 @@ import { Callout } from '../common/Callout';
 import { bodyProps } from '../common/ScrollBody';
 import { SectionHeading } from '../common/SectionHeading';
 import { Words } from '../common/Words';
+import { SlotLegend } from '../gear/SlotLegend';
 import { ForgedCharms } from './ForgedCharms';
 import { SuggestionCard } from './SuggestionCard';
 
@@ -19,11 +20,12 @@ export function SuggestionList({ suggestions, forgedIds, complete }: LookupOutco
       {!complete && <Callout message="The lookup stopped after 10 s, so other charms may work too." />}
       {forgedIds.length > 0 && <ForgedCharms forgedIds={forgedIds} />}
       {suggestions.length > 0 && (
-        <View>
+        <View style={styles.intro}>
           <SectionHeading title="Charms to hunt" />
           <Words variant="caption" color="inkMuted">
             Each can really roll. Where it says “any”, every skill will do.
           </Words>
+          <SlotLegend />
         </View>
       )}
     </View>
@@ -42,4 +44,4 @@ export function SuggestionList({ suggestions, forgedIds, complete }: LookupOutco
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.md } });
+const styles = StyleSheet.create({ header: { gap: space.md }, intro: { gap: space.xs } });

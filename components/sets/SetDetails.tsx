@@ -4,10 +4,10 @@ import type { ArmorSet } from '@/core/sets/armorSet';
 import type { SearchQuery } from '@/core/sets/query';
 import { decorationTally, setLayout } from '@/core/sets/setLayout';
 import { space } from '@/theme/tokens';
-import { IconAction } from '../common/IconAction';
 import { Words } from '../common/Words';
 import { ActiveSkillPills } from './ActiveSkillPills';
 import { CharmTraitsLine } from './CharmTraitsLine';
+import { ExcludeButton } from './ExcludeButton';
 import { Resistances } from './Resistances';
 import { SetFigures } from './SetFigures';
 import { SocketedGear } from './SocketedGear';
@@ -18,8 +18,7 @@ type Props = { set: ArmorSet; query: SearchQuery; onExclude?: (pieceId: string) 
 export function SetDetails({ set, query, onExclude }: Props) {
   const { gear, unseatedIds } = setLayout(wilds, query, set);
   const excludeAction = (name: string, pieceId?: string) =>
-    onExclude &&
-    pieceId && <IconAction icon="ban-outline" label={`Exclude ${name}`} onPress={() => onExclude(pieceId)} />;
+    onExclude && pieceId && <ExcludeButton pieceName={name} onPress={() => onExclude(pieceId)} />;
   return (
     <View style={styles.details}>
       <SetFigures set={set} />

@@ -7,7 +7,6 @@ import { PLACE_LABELS } from '@/core/sets/gearLabels';
 import type { SearchQuery } from '@/core/sets/query';
 import { decorationTally, pieceName, wornCharmName } from '@/core/sets/setLayout';
 import { palette, space } from '@/theme/tokens';
-import { Row } from '../common/Row';
 import { Words } from '../common/Words';
 import { ActiveSkillPills } from './ActiveSkillPills';
 import { CharmTraitsLine } from './CharmTraitsLine';
@@ -32,14 +31,7 @@ export const SetOverview = memo(function SetOverview({ set, query }: { set: Armo
           {set.charm && <CharmTraitsLine charm={set.charm} />}
         </LabelledLine>
         <LabelledLine label="Decos">
-          <Row wrap style={styles.decorations}>
-            {decorationTally(wilds, set.decorationIds).map((line) => (
-              <Words key={line} variant="caption" style={styles.decoration}>
-                {line}
-              </Words>
-            ))}
-            {set.decorationIds.length === 0 && <Words>None needed</Words>}
-          </Row>
+          <Words>{decorationTally(wilds, set.decorationIds).join('\n') || 'None needed'}</Words>
         </LabelledLine>
       </View>
       <ActiveSkillPills set={set} query={query} />
@@ -50,6 +42,4 @@ export const SetOverview = memo(function SetOverview({ set, query }: { set: Armo
 const styles = StyleSheet.create({
   overview: { gap: space.sm },
   gear: { gap: 2, paddingTop: space.sm, borderTopWidth: 1, borderColor: palette.hairline },
-  decorations: { rowGap: 0, columnGap: space.md },
-  decoration: { flexShrink: 1, paddingVertical: 2 },
 });

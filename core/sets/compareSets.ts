@@ -11,8 +11,22 @@ import { activeSkills } from './setSkills';
 
 /** `text` is null where a set has nothing to put in a row. */
 export type ComparedCell = { text: string | null; better?: boolean; slots?: SlotPattern };
-/** Each row has one cell for each set. */
-export type ComparedSection = { title: string; rows: ComparedCell[][] };
+export type ComparedSection = {
+  title: string;
+  /** Each row has one cell for each set. */
+  rows: ComparedCell[][];
+  /** The figure that sets are ranked by first. */
+  headline?: boolean;
+  /** In a long section, what all sets have alike, so that the rows show only where they differ. */
+  shared?: string[];
+};
+
+export const cellsDiffer = (row: ComparedCell[]): boolean => row.some(({ text }) => text !== row[0].text);
+
+const differences = (rows: ComparedCell[][]) => ({
+  rows: rows.filter(cellsDiffer),
+  shared: rows.filter((row) => !cellsDiffer(row)).flatMap(([{ text }]) => text ?? []),
+});
 
 /** The highest value is marked, unless all are equal. */
 function rankedRow(values: number[], textOf: (value: number) => string | null): ComparedCell[] {
@@ -52,14 +66,14 @@ export function compareSets(game: Game, query: SearchQuery, sets: readonly Armor
   const defenses = sets.map((set) => set.defense);
   const resists = sets.map((set) => resistances(game, set));
   const sections: ComparedSection[] = [
-    { title: 'Defense', rows: [rankedRow(defenses, String)] },
+    { title: 'Defense', headline: true, rows: [rankedRow(defenses, String)] },
     { title: 'Open slots', rows: [openSlotsRow(sets)] },
     {
       title: 'Armor',
       rows: ARMOR_PARTS.map((_, part) => sets.map((set) => ({ text: pieceName(game, set.pieceIds[part]) }))),
     },
     { title: 'Charm', rows: [sets.map((set) => ({ text: charmText(game, set) }))] },
-    { title: 'Skills', rows: skillRows(game, query, sets) },
+    { title: 'Skills', ...differences(skillRows(game, query, sets)) },
     {
       title: 'Resistances',
       rows: ELEMENTS.map((element, at) =>
@@ -69,7 +83,7 @@ export function compareSets(game: Game, query: SearchQuery, sets: readonly Armor
         ),
       ),
     },
-    { title: 'Decorations', rows: decorationRows(game, sets) },
+    { title: 'Decorations', ...differences(decorationRows(game, sets)) },
   ];
-  return sections.filter(({ rows }) => rows.length > 0);
+  return sections.filter(({ rows, shared = [] }) => rows.length + shared.length > 0);
 }
