@@ -5,7 +5,7 @@ import { readJsonFile } from '../lib/cli';
 import { runExpo } from '../lib/expo';
 import { noneOf, type Finding } from './finding';
 
-const OWN_TEST_FILE = /stand-?in|browserSwitch|\.web\.|\.test\.|^\/?(testing|e2e|scripts)\//i;
+const OWN_TEST_FILE = /[sS]tand(In|-in)|browserSwitch|\.web\.|\.test\.|^\/?(testing|e2e|scripts)\//;
 const BANNED_PACKAGE = /tesseract|fast-check|@testing-library/;
 const BANNED_TEXTS = ['no money is charged', 'stand-in', 'tesseract.js'];
 
