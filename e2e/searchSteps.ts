@@ -1,4 +1,5 @@
 import { expect, tap } from './fixtures';
+import { seedStorage } from './storedData';
 
 /** From the Search tab, adds skills that are not picked yet: `{ 'Attack Boost': 3 }`. */
 export async function pickSkills(page, levels) {
@@ -34,3 +35,15 @@ export async function runSearch(page) {
 export const resultCard = (page, rank) => page.getByRole('group', { name: `Set ${rank}`, exact: true });
 
 export const suggestionCard = (page, rank) => page.getByRole('group', { name: `Charm ${rank}`, exact: true });
+
+/** Starts the app on a stored query, and searches it. */
+export async function openSearch(page, query) {
+  await seedStorage(page, { query });
+  await page.goto('/');
+  await runSearch(page);
+}
+
+export async function choose(page, setting, choice) {
+  await page.getByRole('button', { name: `${setting}:` }).click();
+  await page.getByRole('dialog', { name: setting }).getByRole('radio', { name: choice }).click();
+}

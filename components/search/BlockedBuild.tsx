@@ -1,7 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { wilds } from '@/core/game/wilds';
-import type { SearchQuery } from '@/core/sets/query';
-import { lacksWeaponSlots } from '@/core/sets/queryHints';
 import type { LookupOutcome } from '@/core/solver/types';
 import { ActionButton } from '../common/ActionButton';
 import { Callout } from '../common/Callout';
@@ -16,7 +13,7 @@ const ONE_IS_ENOUGH =
 const NONE_IS_ENOUGH =
   'Lowering one skill is not enough. These cannot be had together at these levels, so start by dropping one.';
 
-export function BlockedBuild({ lookup, query }: { lookup: LookupOutcome; query: SearchQuery }) {
+export function BlockedBuild({ lookup }: { lookup: LookupOutcome }) {
   const navigation = useNavigation();
   const hasBlockers = lookup.blockers.length > 0;
   const changes = hasBlockers
@@ -37,13 +34,7 @@ export function BlockedBuild({ lookup, query }: { lookup: LookupOutcome; query: 
         <Callout message="The lookup stopped after 10 s, before it had tried every skill." />
       )}
       <EditSkillsButton />
-      {lacksWeaponSlots(wilds, query) && (
-        <ActionButton
-          look="tinted"
-          label="Set your weapon's slots"
-          onPress={() => navigation.navigate('WeaponSetup')}
-        />
-      )}
+      <ActionButton look="tinted" label="Edit weapon" onPress={() => navigation.navigate('WeaponSetup')} />
     </ScrollBody>
   );
 }

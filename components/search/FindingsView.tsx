@@ -20,7 +20,7 @@ export const FindingsView = memo(function FindingsView({
     case 'failed':
       return <NothingToList icon="alert-circle-outline" message={findings.message} />;
     case 'lookup':
-      return <LookupPanel lookup={findings.lookup} query={query} />;
+      return <LookupPanel lookup={findings.lookup} />;
     case 'sets':
       return findings.sets.length > 0 ? (
         <ResultList sets={findings.sets} complete={findings.complete} query={query} />

@@ -1,4 +1,3 @@
-import type { SearchQuery } from '@/core/sets/query';
 import type { LookupOutcome } from '@/core/solver/types';
 import { allowAllArmor } from '@/features/search/thunks';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -7,7 +6,7 @@ import { BlockedBuild } from './BlockedBuild';
 import { NothingToList } from './NothingToList';
 import { SuggestionList } from './SuggestionList';
 
-export function LookupPanel({ lookup, query }: { lookup: LookupOutcome; query: SearchQuery }) {
+export function LookupPanel({ lookup }: { lookup: LookupOutcome }) {
   const dispatch = useAppDispatch();
   if (lookup.noArmorLeft) {
     return (
@@ -21,7 +20,7 @@ export function LookupPanel({ lookup, query }: { lookup: LookupOutcome; query: S
     );
   }
   if (lookup.suggestions.length + lookup.forgedIds.length > 0) return <SuggestionList {...lookup} />;
-  if (lookup.impossible) return <BlockedBuild lookup={lookup} query={query} />;
+  if (lookup.impossible) return <BlockedBuild lookup={lookup} />;
   return (
     <NothingToList
       icon="timer-outline"

@@ -13,7 +13,6 @@ export function ResultList({ sets, complete, query }: SearchOutcome & { query: S
   return (
     <FlatList
       {...bodyProps}
-      testID="result-list"
       data={sets}
       keyExtractor={(set) => set.pieceIds.join()}
       renderItem={({ item, index }) => <ResultCard rank={index + 1} set={item} query={query} />}

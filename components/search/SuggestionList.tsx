@@ -33,7 +33,6 @@ export function SuggestionList({ suggestions, forgedIds, complete }: LookupOutco
   return (
     <FlatList
       {...bodyProps}
-      testID="suggestion-list"
       data={suggestions}
       keyExtractor={charmKey}
       renderItem={({ item, index }) => <SuggestionCard rank={index + 1} suggestion={item} />}

@@ -11,7 +11,7 @@ import { SlotGlyphs } from '../gear/SlotGlyphs';
 export function WeaponTraits({ query }: { query: SearchQuery }) {
   const { slots, skills } = weaponOf(wilds, query);
   return (
-    <Row testID="weapon-traits" wrap gap="xs">
+    <Row wrap gap="xs">
       <SlotGlyphs weaponSlots={slots} />
       {skills.map(({ skillId, level }) => (
         <Pill key={skillId} label={`${skillName(wilds, skillId)} · ${level} piece`} />
