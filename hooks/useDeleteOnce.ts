@@ -1,19 +1,21 @@
 import { useCallback, useRef } from 'react';
 import type { AppThunk } from '@/store';
+import { useServices } from './useServices';
 import { useAppDispatch } from './useStore';
 
-const DOUBLE_TAP_MS = 350;
+const DOUBLE_TAP_MS = 300;
 
 /** The second half of a double tap would land on the row that has moved up, and only one deletion can be undone. */
 export function useDeleteOnce(deleteRecord: (id: string) => AppThunk) {
   const dispatch = useAppDispatch();
+  const { clock } = useServices();
   const lastAt = useRef(-Infinity);
   return useCallback(
     (id: string) => {
-      if (performance.now() - lastAt.current < DOUBLE_TAP_MS) return;
+      if (clock.uptime() - lastAt.current < DOUBLE_TAP_MS) return;
       dispatch(deleteRecord(id));
-      lastAt.current = performance.now();
+      lastAt.current = clock.uptime();
     },
-    [dispatch, deleteRecord],
+    [dispatch, clock, deleteRecord],
   );
 }

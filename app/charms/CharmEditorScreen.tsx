@@ -4,16 +4,17 @@ import type { CharmSpec } from '@/core/charms/traits';
 import { selectCharm } from '@/features/charms/slice';
 import { editCharm, registerCharms } from '@/features/charms/thunks';
 import type { StackRoutes } from '@/hooks/routes';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 
 export function CharmEditorScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'CharmEditor'>) {
   const charmId = route.params?.charmId;
   const edited = useAppSelector((state) => selectCharm(state, charmId));
   const dispatch = useAppDispatch();
+  const close = useGoBack();
 
-  // The screen still takes taps while it slides away, so each action first checks that it is the current one.
-  const close = () => navigation.isFocused() && navigation.goBack();
   function save(charm: CharmSpec) {
+    // The screen still takes taps while it slides away.
     if (!navigation.isFocused()) return;
     if (dispatch(charmId ? editCharm(charmId, charm) : registerCharms([charm], 'manual'))) close();
   }

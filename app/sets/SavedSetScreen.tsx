@@ -15,12 +15,14 @@ import { SetDetails } from '@/components/sets/SetDetails';
 import { selectSavedSet } from '@/features/savedSets/slice';
 import { deleteSet, renameSet } from '@/features/savedSets/thunks';
 import type { StackRoutes } from '@/hooks/routes';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 
-export function SavedSetScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'SavedSet'>) {
+export function SavedSetScreen({ route }: NativeStackScreenProps<StackRoutes, 'SavedSet'>) {
   const { setId } = route.params;
   const set = useAppSelector((state) => selectSavedSet(state, setId));
   const dispatch = useAppDispatch();
+  const goBack = useGoBack();
   const [question, setQuestion] = useState<'rename' | 'delete' | null>(null);
   if (!set) return <StackScreen title="Saved set">{null}</StackScreen>;
 
@@ -30,7 +32,7 @@ export function SavedSetScreen({ route, navigation }: NativeStackScreenProps<Sta
     dispatch(renameSet(setId, name));
   }
   function remove() {
-    if (navigation.isFocused()) navigation.goBack();
+    goBack();
     dispatch(deleteSet(setId));
   }
 

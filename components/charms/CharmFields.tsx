@@ -2,13 +2,18 @@ import { StyleSheet } from 'react-native';
 import type { CharmDraftControls } from '@/hooks/useCharmDraft';
 import { space } from '@/theme/tokens';
 import { Callout } from '../common/Callout';
-import { ChoiceChip } from '../common/ChoiceChip';
 import { Panel } from '../common/Panel';
 import { ScrollBody } from '../common/ScrollBody';
+import { Segments } from '../common/Segments';
 import { CharmSummary } from '../gear/CharmSummary';
 import { ChipGroup } from './ChipGroup';
 import { RandomCharmFields } from './RandomCharmFields';
 import { SelectField } from './SelectField';
+
+const KINDS = [
+  { value: false, label: 'Random' },
+  { value: true, label: 'Forged' },
+];
 
 type Props = { controls: CharmDraftControls; onOpenSkill: (at: number) => void; onOpenForged: () => void };
 
@@ -18,10 +23,7 @@ export function CharmFields({ controls, onOpenSkill, onOpenForged }: Props) {
     <ScrollBody>
       {initialProblem && <Callout message={initialProblem} />}
       <Panel style={styles.fields}>
-        <ChipGroup label="Kind">
-          <ChoiceChip label="Random" chosen={!isForged} onPress={() => setIsForged(false)} />
-          <ChoiceChip label="Forged" chosen={isForged} onPress={() => setIsForged(true)} />
-        </ChipGroup>
+        <Segments label="Kind of charm" choices={KINDS} value={isForged} onChange={setIsForged} />
         {isForged ? (
           <ChipGroup label="Name" role="group">
             <SelectField

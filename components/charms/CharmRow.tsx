@@ -17,12 +17,24 @@ export const CharmRow = memo(function CharmRow({ charm, onEdit, onDeleteTap }: P
   const spoken = spokenCharm(charm);
   return (
     <SwipeToDelete onDelete={() => dispatch(deleteCharm(charm.id))}>
-      <Panel style={styles.row}>
-        <Touchable aria-label={`Edit ${spoken}`} onPress={() => onEdit(charm.id)} style={styles.summary}>
-          <CharmSummary charm={charm} />
-        </Touchable>
-        <IconAction icon="trash-outline" label={`Delete ${spoken}`} onPress={() => onDeleteTap(charm.id)} />
-      </Panel>
+      {(isMoving) => (
+        <Panel style={styles.row}>
+          <Touchable
+            disabled={isMoving}
+            aria-label={`Edit ${spoken}`}
+            onPress={() => onEdit(charm.id)}
+            style={styles.summary}
+          >
+            <CharmSummary charm={charm} />
+          </Touchable>
+          <IconAction
+            disabled={isMoving}
+            icon="trash-outline"
+            label={`Delete ${spoken}`}
+            onPress={() => onDeleteTap(charm.id)}
+          />
+        </Panel>
+      )}
     </SwipeToDelete>
   );
 });

@@ -7,7 +7,7 @@ import { bodyProps, ScrollBody } from '../common/ScrollBody';
 import { SearchField } from '../common/SearchField';
 import { Touchable } from '../common/Touchable';
 import { Words } from '../common/Words';
-import type { Choice } from './choiceLists';
+import type { ListEntry } from './choiceLists';
 import { FormFrame } from './FormFrame';
 
 type Props = {
@@ -15,7 +15,7 @@ type Props = {
   searchLabel: string;
   /** Why a name that the player typed may be missing. */
   noMatchDetail: string;
-  listChoices: () => Choice[];
+  listChoices: () => ListEntry[];
   chosenId?: string;
   onChoose: (id: string) => void;
   onBack: () => void;

@@ -4,9 +4,9 @@ import { skillLabel, skillName } from '@/core/game/skills';
 import { wilds } from '@/core/game/wilds';
 import { searchKey } from '@/core/textSearch';
 
-export type Choice = { id: string; name: string; detail: string; searchKey: string };
+export type ListEntry = { id: string; name: string; detail: string; searchKey: string };
 
-export const skillList = (draft: CharmDraft, at: number): Choice[] =>
+export const skillList = (draft: CharmDraft, at: number): ListEntry[] =>
   skillChoices(wilds, draft, at)
     .map(({ skillId, levels }) => ({
       id: skillId,
@@ -16,7 +16,7 @@ export const skillList = (draft: CharmDraft, at: number): Choice[] =>
     }))
     .sort((a, b) => (a.name < b.name ? -1 : 1));
 
-export const forgedCharmList = (): Choice[] =>
+export const forgedCharmList = (): ListEntry[] =>
   wilds.forgedCharms.map(({ id, name, nameJa, skills }) => {
     const detail = skills.map((skill) => skillLabel(wilds, skill)).join(', ');
     return { id, name, detail, searchKey: searchKey(name, nameJa, detail) };

@@ -9,6 +9,7 @@ import {
   readFaulted,
   selectHasEntered,
   selectIsOpen,
+  selectStanding,
   type CollectionName,
   type ReadFault,
 } from './slice';
@@ -21,20 +22,33 @@ const openCollection =
   <Name extends CollectionName>(name: Name, contents: Contents<Values[Name]> | null): AppThunk =>
   (dispatch, getState) => {
     const { select, restored, reconcile } = COLLECTIONS[name];
-    const isLate = selectHasEntered(getState()) && !selectIsOpen(getState(), name);
+    const wasOpen = selectIsOpen(getState(), name);
+    const isLate = !wasOpen && selectHasEntered(getState());
     if (contents) {
       const { value } = contents;
       dispatch(restored(isLate && reconcile ? reconcile(value, select(getState())) : value));
     }
     dispatch(collectionOpened({ name, unreadable: contents?.unreadable ?? [] }));
     if (isLate) dispatch(flushStorage(name));
-    if (name === 'charms' || name === 'wishlist') dispatch(catchUpWishlist());
+    if (!wasOpen && (name === 'charms' || name === 'wishlist')) dispatch(catchUpWishlist());
+  };
+
+const takeText =
+  <Name extends CollectionName>(name: Name, text: string | null): AppThunk =>
+  (dispatch, _, { writeQueue }) => {
+    const contents = text === null ? null : readValue(COLLECTIONS[name].layout, text);
+    if (typeof contents === 'string') {
+      dispatch(readFaulted({ name, fault: contents }));
+    } else {
+      writeQueue.noteOnDisk(storageKey(name), contents?.value);
+      dispatch(openCollection(name, contents));
+    }
   };
 
 /** A slow read is reported but not given up: the collection opens whenever the answer comes. */
 export const loadCollection =
   <Name extends CollectionName>(name: Name): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, { storage, writeQueue }) => {
+  async (dispatch, getState, { storage }) => {
     const isOpen = () => selectIsOpen(getState(), name);
     const fault = (kind: ReadFault) => {
       if (!isOpen()) dispatch(readFaulted({ name, fault: kind }));
@@ -45,13 +59,7 @@ export const loadCollection =
       const text = await storage.getItem(storageKey(name));
       // Another read may have answered first, and the player may have made changes since.
       if (isOpen()) return true;
-      const contents = text === null ? null : readValue(COLLECTIONS[name].layout, text);
-      if (typeof contents === 'string') {
-        fault(contents);
-      } else {
-        writeQueue.noteOnDisk(storageKey(name), contents?.value);
-        dispatch(openCollection(name, contents));
-      }
+      dispatch(takeText(name, text));
     } catch {
       fault('failed');
     } finally {
@@ -82,4 +90,13 @@ export const recoverCollection =
     if (Array.isArray(value)) dispatch(noticeShown(`Entries recovered in your ${label}: ${value.length}.`));
     await dispatch(flushStorage(name));
     return true;
+  };
+
+/** Takes over what another browser window stored, so that the next write here does not undo it. */
+export const adoptOutsideWrite =
+  (key: string, text: string): AppThunk =>
+  (dispatch, getState) => {
+    // Each window keeps its own search, which would otherwise change under its results.
+    const name = COLLECTION_NAMES.find((candidate) => candidate !== 'query' && storageKey(candidate) === key);
+    if (name && !selectStanding(getState(), name).unsaved) dispatch(takeText(name, text));
   };
