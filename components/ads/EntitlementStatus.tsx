@@ -13,7 +13,7 @@ export function EntitlementStatus() {
   if (waitingSet && !adsHidden) {
     return (
       <Callout
-        message={`You have used your ${FREE_SET_LIMIT} free sets. Unlock more and this set is saved for you.`}
+        message={`Your ${FREE_SET_LIMIT} free sets are used. Unlock more, and this set will be saved.`}
       />
     );
   }

@@ -1,4 +1,4 @@
-import { PERK_DAYS } from '@/core/entitlement/rules';
+import { FREE_SET_LIMIT, PERK_DAYS } from '@/core/entitlement/rules';
 import { selectAdsHidden } from '@/features/entitlement/slice';
 import { useAppSelector } from '@/hooks/useStore';
 import { readStoreSettings } from '@/services/storeSettings';
@@ -14,8 +14,8 @@ export function ShareOffer({ onShare }: { onShare: () => void }) {
     <Panel>
       <OfferHeading
         icon="gift-outline"
-        title={perkRunning ? `Share for ${PERK_DAYS} more days` : `Share for ${PERK_DAYS} days free`}
-        detail="No ads and no set limit."
+        title={perkRunning ? `Share for ${PERK_DAYS} more days` : `Share for ${PERK_DAYS} ad-free days`}
+        detail={`No ads, and no ${FREE_SET_LIMIT}-set limit.`}
       />
       <ActionButton look="tinted" icon="share-social-outline" label="Share" onPress={onShare} />
       <Words variant="caption" color="inkMuted">

@@ -1,4 +1,5 @@
 import { mayShowInterstitial } from '@/core/entitlement/rules';
+import { delay } from '@/services/delay';
 import type { AppThunk } from '@/store';
 import { adClosed, adShown, selectAdsHidden, selectEntitlement } from '../entitlement/slice';
 import { readClock } from '../entitlement/time';
@@ -23,7 +24,7 @@ export const offerInterstitial =
     };
     if (!isDue()) return;
     void dispatch(preloadInterstitial());
-    await new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
+    await delay(SETTLE_MS);
     if (!isDue() || selectIsSearching(getState()) || !playerIsAtRest()) return;
     if (await ads.show()) dispatch(adShown(clock.now()));
   };

@@ -28,7 +28,7 @@ export function isStillTrue(outcome: OfferOutcome, proOwned: boolean, adsHidden:
 }
 
 export function statusText({ proOwned, perkExpiresAt }: Entitlement, adsHidden: boolean) {
-  const unlimited = 'My Sets has no free limit.';
+  const unlimited = `The ${FREE_SET_LIMIT}-set limit is lifted.`;
   if (proOwned) return { title: 'Pro: ads hidden for good', detail: unlimited };
   if (adsHidden && perkExpiresAt !== null) {
     return { title: `Ads hidden until ${format(perkExpiresAt, 'd MMM, HH:mm')}`, detail: unlimited };
