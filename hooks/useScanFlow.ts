@@ -53,6 +53,9 @@ export function useScanFlow() {
   }
   const checkRepeats = () => (review.repeats.length > 0 ? setStep({ name: 'askingRepeats' }) : finish('all'));
 
+  // The screen still takes taps as it slides away.
+  const go = (action: NavigationAction) => navigation.isFocused() && navigation.dispatch(action);
+
   return {
     review,
     step,
@@ -65,9 +68,9 @@ export function useScanFlow() {
     finish,
     checkRepeats,
     register: () => (review.unfinished > 0 ? setStep({ name: 'askingUnfinished' }) : checkRepeats()),
-    leave: () => step.name === 'askingLeave' && navigation.dispatch(step.action),
+    leave: () => step.name === 'askingLeave' && go(step.action),
     // With no rows to come back to, saving in the editor leads straight to Charms.
-    addManually: () => navigation.dispatch(StackActions[hasRows ? 'push' : 'replace']('CharmEditor')),
+    addManually: () => go(StackActions[hasRows ? 'push' : 'replace']('CharmEditor')),
   };
 }
 

@@ -60,9 +60,9 @@ export const CandidateRow = memo(function CandidateRow({ candidate, ticked, hasT
         />
       </Row>
       {reading.status === 'flagged' && (
-        <Pill tone="caution" label={`${reading.reason.replace(/\.$/, '')}. Edit it, or scan it again.`} />
+        <Pill tone="caution" label={`${reading.reason} Edit it, or scan it again.`} />
       )}
-      {reading.status === 'needsSlots' && <SlotQuestion id={candidate.id} reading={reading} />}
+      <SlotQuestion candidate={candidate} />
       {hasTwin && <Pill tone="caution" label={TWIN_NOTE} />}
       {owned && <Pill tone="caution" label="Already registered" />}
     </Panel>

@@ -11,8 +11,8 @@ type Props = { rows: ReviewedRow[]; header: ReactElement | null; onEdit: (candid
 const howToScan = (
   <EmptyState
     icon="tv-outline"
-    message="Charms appear here as they are read"
-    detail="Choose your game's language above. Open your charms in the game, aim at the panel of the one under the cursor, and move on each time a row appears."
+    message="Charms appear here"
+    detail="Choose your game's language above, then aim at a charm's panel. Move the cursor on once its row appears."
   />
 );
 
