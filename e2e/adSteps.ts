@@ -13,6 +13,8 @@ export async function launch(page, address = '/') {
 
 export const banner = (page) => page.getByRole('button', { name: 'Ad: Go Pro' });
 
+export const interstitial = (page) => page.getByRole('dialog', { name: 'Advertisement' });
+
 export const openHideAds = (page) => tap(page, 'AD: hide ads');
 
 export const returnToForeground = (page) =>

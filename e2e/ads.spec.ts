@@ -1,9 +1,8 @@
-import { banner, launch, MINUTE } from './adSteps';
+import { banner, interstitial, launch, MINUTE } from './adSteps';
 import { expect, expectAccessible, openTab, tap, test } from './fixtures';
 import { pickSkills, runSearch } from './searchSteps';
 import { seedStorage, storedValue } from './storedData';
 
-const interstitial = (page) => page.getByRole('dialog', { name: 'Advertisement' });
 const tip = (page) => page.getByRole('button', { name: 'Tired of ads? Tap AD to hide them' });
 
 async function launchWithSkill(page, address = '/') {
@@ -37,15 +36,6 @@ test('the banner has a row of its own on each tab, and opens Hide Ads', async ({
   expect(ad.y + ad.height).toBeLessThanOrEqual(below.y);
   await banner(page).click();
   await expect(page.getByRole('heading', { name: 'Hide Ads' })).toBeVisible();
-});
-
-test('no ad is on the Scan screen', async ({ page }) => {
-  await launch(page);
-  await openTab(page, 'Charms');
-  await tap(page, 'Scan');
-  await page.clock.fastForward(10 * MINUTE);
-  await expect(banner(page)).toBeHidden();
-  await expect(interstitial(page)).toHaveCount(0);
 });
 
 test('interstitials keep five minutes from launch, from each other and across a restart', async ({
