@@ -10,15 +10,15 @@ import { useSkillPicks } from '@/hooks/useSkillPicks';
 export function SkillPickerScreen() {
   const { picks, setLevel, asking, resume, discard, confirm } = useSkillPicks();
   const [typed, setTyped] = useState('');
-  // The field shows each letter at once, and the list follows as soon as it can.
-  const listedText = useDeferredValue(typed);
+  // The screen opens and shows each letter at once, and the list follows as soon as it can.
+  const listedText = useDeferredValue<string | null>(typed, null);
   return (
     <StackScreen
       title={picks.length > 0 ? `Skills · ${picks.length} picked` : 'Skills'}
       toolbar={<SearchField label="Search skills" value={typed} onChange={setTyped} />}
       footer={<ActionButton size="large" label="Confirm" onPress={confirm} />}
     >
-      <PickerList typed={listedText} picks={picks} onChange={setLevel} />
+      {listedText !== null && <PickerList typed={listedText} picks={picks} onChange={setLevel} />}
       {asking && (
         <Prompt
           title="Discard your changes?"

@@ -64,8 +64,9 @@ export const PickerList = memo(function PickerList({ typed, picks, onChange }: P
         </View>
       }
       stickySectionHeadersEnabled
-      initialNumToRender={14}
+      initialNumToRender={12}
       maxToRenderPerBatch={6}
+      updateCellsBatchingPeriod={20}
       windowSize={3}
       keyboardShouldPersistTaps="handled"
     />

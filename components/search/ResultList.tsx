@@ -27,11 +27,11 @@ export function ResultList({ sets, complete, query }: SearchOutcome & { query: S
           <SlotLegend />
         </View>
       }
-      // One card fills half a screen, and small batches leave the thread free for taps.
-      initialNumToRender={2}
+      // A card fills most of a screen, and drawing one at a time leaves the thread free for taps.
+      initialNumToRender={1}
       maxToRenderPerBatch={1}
       updateCellsBatchingPeriod={20}
-      windowSize={7}
+      windowSize={5}
     />
   );
 }
