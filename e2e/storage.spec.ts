@@ -92,16 +92,16 @@ test('5,000 charms and 1,000 sets open, scroll and take one more charm', async (
   await seedStorage(page, { charms: makeCharms(5000), savedSets: makeSavedSets(1000) });
   await page.goto('/');
   await addCharm(page, ATTACK_CHARM);
-  await expect(page.getByText('5,001 charms')).toBeVisible();
+  await expect(page.getByText('5001 charms')).toBeVisible();
   await page.reload();
 
   await openTab(page, 'Charms');
-  await expect(page.getByText('5,001 charms')).toBeVisible();
+  await expect(page.getByText('5001 charms')).toBeVisible();
   await charmRows(page).first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 2000);
     expect(await charmRows(page).count()).toBeLessThan(100);
-    await expect(page.getByText('5,001 charms')).not.toBeInViewport({ timeout: 500 });
+    await expect(page.getByText('5001 charms')).not.toBeInViewport({ timeout: 500 });
   }).toPass();
   await openTab(page, 'My Sets');
   await expect(page.getByText('1000 / 10')).toBeVisible();

@@ -7,11 +7,11 @@ import { Words } from '../common/Words';
 type Props = { shown: number; total: number; onClear?: () => void };
 
 export function CharmCount({ shown, total, onClear }: Props) {
-  const all = `${total.toLocaleString('en-US')} ${total === 1 ? 'charm' : 'charms'}`;
+  const all = `${total} ${total === 1 ? 'charm' : 'charms'}`;
   return (
     <Row wrap style={styles.row}>
       <Words aria-live="polite" variant="label" color="inkMuted">
-        {onClear ? `${shown.toLocaleString('en-US')} of ${all}` : all}
+        {onClear ? `${shown} of ${all}` : all}
       </Words>
       {onClear && <ActionButton look="plain" size="small" label="Show all" onPress={onClear} />}
     </Row>

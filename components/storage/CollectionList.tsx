@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 import { selectStanding, type CollectionName } from '@/features/storage/slice';
 import { useAppSelector } from '@/hooks/useStore';
@@ -26,6 +26,8 @@ export function CollectionList<Item extends { id: string }>({
   ...props
 }: Props<Item>) {
   const { status, unsaved, unreadable } = useAppSelector((state) => selectStanding(state, name));
+  // A tap is answered first, and the rows follow.
+  const drawn = useDeferredValue(records, []);
   if (status !== 'open') {
     return (
       <ScrollBody>
@@ -53,10 +55,10 @@ export function CollectionList<Item extends { id: string }>({
     <FlatList
       {...bodyProps}
       {...props}
-      data={records}
+      data={drawn}
       ListHeaderComponent={top || null}
       ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={records.length === 0 ? empty : null}
       initialNumToRender={7}
       maxToRenderPerBatch={4}
       windowSize={5}

@@ -2,6 +2,7 @@ import type { Game } from '../game/indexGame';
 import { skillName } from '../game/skills';
 import { slotsCover } from '../game/slots';
 import type { SlotPattern } from '../game/types';
+import { remembering } from '../remembering';
 import { matcherFor, searchKey } from '../textSearch';
 import { charmName, type CharmSpec } from './traits';
 
@@ -12,15 +13,6 @@ export const NO_FILTER: CharmFilter = { text: '', rarities: [], slots: null };
 
 const LEVEL_WORD = /(?:level|lvl?)\.?\s*(?=\d)/gi;
 const WORD_AND_LEVEL = /([^\s\d]*)\s*(\d+)/g;
-
-/** Thousands of charms share a few hundred names, so each name is looked at once. */
-function remembering<Result>(work: (name: string) => Result): (name: string) => Result {
-  const results = new Map<string, Result>();
-  return (name) => {
-    if (!results.has(name)) results.set(name, work(name));
-    return results.get(name)!;
-  };
-}
 
 export const skillSearchKey = (game: Game, skillId: string): string =>
   searchKey(skillName(game, skillId), game.skillById.get(skillId)?.nameJa ?? '');

@@ -3,12 +3,13 @@ import { z } from 'zod';
 import type { RegisteredCharm } from '@/core/charms/records';
 import type { Wish } from '@/core/charms/wishes';
 import type { CharmTraits, SkillLevel } from '@/core/game/types';
+import { remembering } from '@/core/remembering';
 import type { SavedSet } from '@/core/sets/savedSet';
 import { listLayout } from './storedValue';
 
 const LAST_DATE = 8.64e15;
 
-const moment = z.number().min(-LAST_DATE).max(LAST_DATE);
+const moment = z.number().refine((time) => Math.abs(time) <= LAST_DATE);
 /** "attack-boost:2 guard:1" */
 const skillList = z.string().regex(/^(?:[^ :]+:[1-9]\d?(?: (?!$)|$))*$/);
 /** One digit for each slot: "21". */
@@ -17,19 +18,19 @@ const openSlotList = z.string().regex(/^[1-3]{0,30}$/);
 
 const unpackIds = (text: string): string[] => (text ? text.split(' ') : []);
 const packIds = (ids: string[]): string => ids.join(' ');
-const unpackSlots = (text: string): number[] => text.split('').map(Number);
+const unpackSlots = remembering((text) => text.split('').map(Number));
 const packSlots = (slots: number[]): string => slots.join('');
 const packSkills = (skills: SkillLevel[]) =>
   packIds(skills.map(({ skillId, level }) => `${skillId}:${level}`));
-const unpackSkills = (text: string): SkillLevel[] =>
-  unpackIds(text).map((entry) => {
-    const colon = entry.indexOf(':');
-    return { skillId: entry.slice(0, colon), level: Number(entry.slice(colon + 1)) };
-  });
+const unpackSkill = remembering((text): SkillLevel => {
+  const [skillId, level] = text.split(':');
+  return { skillId, level: Number(level) };
+});
+const unpackSkills = (text: string) => unpackIds(text).map(unpackSkill);
 
 const traitsSchema = z.object({
   id: z.string(),
-  rarity: z.int(),
+  rarity: z.number(),
   skills: skillList,
   slots: slotList,
   weaponSlots: slotList,
