@@ -45,5 +45,5 @@ export function GearSearchApp() {
 }
 
 const styles = StyleSheet.create({
-  phone: { flex: 1, width: '100%', maxWidth: PHONE_WIDTH, alignSelf: 'center' },
+  phone: { flex: 1, width: '100%', maxWidth: PHONE_WIDTH, marginHorizontal: 'auto' },
 });
