@@ -1,5 +1,5 @@
 // Charms that really roll, for tests of the Scan screen.
-const level = (skillId: string, level: number) => ({ skillId, level });
+import { level } from './sampleRecords';
 
 export const ATTACK_CHARM = {
   rarity: 7,

@@ -10,7 +10,7 @@ export type ReviewedRow = {
   owned: boolean;
 };
 
-export type Review = {
+type Review = {
   rows: ReviewedRow[];
   /** The ticked charms in the order scanned, split by whether an equal one is already there. */
   fresh: CharmSpec[];
