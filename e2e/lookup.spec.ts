@@ -86,8 +86,10 @@ test('when no single change is enough, the skills in conflict lead the way out',
   await openSearch(page, CONFLICT_QUERY);
   await expect(page.getByText('Lowering one skill is not enough')).toBeVisible();
   await expect(blockers(page)).toHaveText([/Drop/, /Drop/]);
-  await blockers(page).first().click();
+  await blockers(page).first().dblclick();
   await expect(page.getByText('Any one of these changes')).toBeVisible();
+  // Long enough for the next tap not to count as part of the double tap.
+  await page.waitForTimeout(400);
   await blockers(page).first().click();
   await expect(resultCard(page, 1)).toBeVisible();
 });

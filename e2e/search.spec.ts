@@ -137,3 +137,21 @@ test('ids that a game update removed read "unknown item", and the search runs wi
   await tap(page, 'Remove unknown item');
   await expect.poll(() => storedValue(page, 'query')).toEqual(EASY_QUERY);
 });
+
+test('a long search shows its progress, and Cancel returns to the query', async ({ page }) => {
+  await seedStorage(page, { query: ENDGAME_QUERY });
+  await page.goto('/');
+  await expect(page.getByText('Counterstrike')).toBeVisible();
+  // Time runs fast, and the search is held at its first pause.
+  await page.evaluate(() => {
+    let now = performance.now();
+    performance.now = () => (now += 100);
+    const wait = window.setTimeout;
+    window.setTimeout = (task, ms) => wait(task, ms === 0 ? 600_000 : ms);
+  });
+  await tap(page, 'Search');
+  await expect(page.getByText('Searching for sets…')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Progress' })).toBeVisible();
+  await tap(page, 'Cancel');
+  await expect(page.getByRole('button', { name: 'Add skill' })).toBeVisible();
+});

@@ -4,21 +4,19 @@ import type { SkillLevel } from '@/core/game/types';
 import { wilds } from '@/core/game/wilds';
 import { levelIn } from '@/core/sets/queryEdits';
 import { selectQuery } from '@/features/search/slice';
-import { lowerSkill } from '@/features/search/thunks';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useAppSelector } from '@/hooks/useStore';
 import { palette, radius, space } from '@/theme/tokens';
 import { Touchable } from '../common/Touchable';
 import { Words } from '../common/Words';
 
 /** A requested skill that one tap lowers to `level`, or drops if that is 0. */
-export function BlockingSkill({ skillId, level }: SkillLevel) {
-  const dispatch = useAppDispatch();
+export function BlockingSkill({ skillId, level, onPress }: SkillLevel & { onPress: () => void }) {
   const asked = useAppSelector((state) => levelIn(selectQuery(state).skills, skillId));
   const name = skillName(wilds, skillId);
   return (
     <Touchable
       aria-label={level > 0 ? `Lower ${name} to ${level}` : `Drop ${name}`}
-      onPress={() => dispatch(lowerSkill({ skillId, level }))}
+      onPress={onPress}
       style={styles.row}
     >
       <Words variant="strong" color="caution" style={styles.name}>

@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import type { SearchQuery } from '@/core/sets/query';
 import type { Findings } from '@/features/search/slice';
+import { lowerBlocker } from '@/features/search/thunks';
+import { useDeleteOnce } from '@/hooks/useDeleteOnce';
 import { LookupPanel } from './LookupPanel';
 import { NothingToList } from './NothingToList';
 import { ResultList } from './ResultList';
@@ -13,6 +15,8 @@ export const FindingsView = memo(function FindingsView({
   findings: Findings;
   query: SearchQuery;
 }) {
+  // Held here because each tap replaces the list of blockers with a new one.
+  const lower = useDeleteOnce(lowerBlocker);
   switch (findings.stage) {
     case 'searching':
     case 'lookingUp':
@@ -20,7 +24,7 @@ export const FindingsView = memo(function FindingsView({
     case 'failed':
       return <NothingToList icon="alert-circle-outline" message={findings.message} />;
     case 'lookup':
-      return <LookupPanel lookup={findings.lookup} />;
+      return <LookupPanel lookup={findings.lookup} onLower={lower} />;
     case 'sets':
       return findings.sets.length > 0 ? (
         <ResultList sets={findings.sets} complete={findings.complete} query={query} />

@@ -1,12 +1,11 @@
-import type { LookupOutcome } from '@/core/solver/types';
 import { allowAllArmor } from '@/features/search/thunks';
 import { useAppDispatch } from '@/hooks/useStore';
 import { ActionButton } from '../common/ActionButton';
-import { BlockedBuild } from './BlockedBuild';
+import { BlockedBuild, type LookupProps } from './BlockedBuild';
 import { NothingToList } from './NothingToList';
 import { SuggestionList } from './SuggestionList';
 
-export function LookupPanel({ lookup }: { lookup: LookupOutcome }) {
+export function LookupPanel({ lookup, onLower }: LookupProps) {
   const dispatch = useAppDispatch();
   if (lookup.noArmorLeft) {
     return (
@@ -20,7 +19,7 @@ export function LookupPanel({ lookup }: { lookup: LookupOutcome }) {
     );
   }
   if (lookup.suggestions.length + lookup.forgedIds.length > 0) return <SuggestionList {...lookup} />;
-  if (lookup.impossible) return <BlockedBuild lookup={lookup} />;
+  if (lookup.impossible) return <BlockedBuild lookup={lookup} onLower={onLower} />;
   return (
     <NothingToList
       icon="timer-outline"

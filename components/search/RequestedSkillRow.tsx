@@ -4,14 +4,15 @@ import { skillName } from '@/core/game/skills';
 import type { SkillLevel } from '@/core/game/types';
 import { wilds } from '@/core/game/wilds';
 import { skillLevelSet } from '@/features/search/slice';
-import { lowerSkill } from '@/features/search/thunks';
 import { useAppDispatch } from '@/hooks/useStore';
 import { palette, space } from '@/theme/tokens';
 import { IconAction } from '../common/IconAction';
 import { LevelStepper } from './LevelStepper';
 import { SkillTitle } from './SkillTitle';
 
-export const RequestedSkillRow = memo(function RequestedSkillRow({ skillId, level }: SkillLevel) {
+type Props = SkillLevel & { onRemove: (skillId: string) => void };
+
+export const RequestedSkillRow = memo(function RequestedSkillRow({ skillId, level, onRemove }: Props) {
   const dispatch = useAppDispatch();
   const skill = wilds.skillById.get(skillId);
   return (
@@ -29,7 +30,7 @@ export const RequestedSkillRow = memo(function RequestedSkillRow({ skillId, leve
         <IconAction
           icon="close"
           label={`Remove ${skillName(wilds, skillId)}`}
-          onPress={() => dispatch(lowerSkill({ skillId, level: 0 }))}
+          onPress={() => onRemove(skillId)}
         />
       </View>
     </View>

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import type { SkillLevel } from '@/core/game/types';
-import { clearSkills } from '@/features/search/thunks';
+import { clearSkills, removeSkill } from '@/features/search/thunks';
+import { useDeleteOnce } from '@/hooks/useDeleteOnce';
 import { useAppDispatch } from '@/hooks/useStore';
 import { space } from '@/theme/tokens';
 import { ActionButton } from '../common/ActionButton';
@@ -13,6 +14,7 @@ import { RequestedSkillRow } from './RequestedSkillRow';
 export function RequestedSkills({ skills }: { skills: SkillLevel[] }) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const remove = useDeleteOnce(removeSkill);
   const addSkill = (
     <ActionButton
       look="tinted"
@@ -46,7 +48,7 @@ export function RequestedSkills({ skills }: { skills: SkillLevel[] }) {
       </SectionHeading>
       <View>
         {skills.map((skill) => (
-          <RequestedSkillRow key={skill.skillId} {...skill} />
+          <RequestedSkillRow key={skill.skillId} {...skill} onRemove={remove} />
         ))}
       </View>
       {addSkill}

@@ -1,4 +1,6 @@
 import type { Game } from '../game/indexGame';
+import type { SkillLevel } from '../game/types';
+import type { LookupOutcome } from '../solver/types';
 import { weaponOf } from './gear';
 import type { SearchQuery } from './query';
 
@@ -10,3 +12,7 @@ export const lacksWeaponSlots = (game: Game, query: SearchQuery): boolean =>
 /** The caps that leave some armor out, from the highest down. */
 export const rarityCaps = (game: Game): number[] =>
   [...new Set(game.armor.map(({ rarity }) => rarity))].sort((a, b) => b - a).slice(1);
+
+/** The levels to offer for a build that no charm completes: its blockers or, failing those, dropping a skill in conflict. */
+export const sacrifices = ({ blockers, conflictIds }: LookupOutcome): SkillLevel[] =>
+  blockers.length > 0 ? blockers : conflictIds.map((skillId) => ({ skillId, level: 0 }));

@@ -16,7 +16,9 @@ import {
   allowAllArmor,
   clearSkills,
   excludePiece,
-  lowerSkill,
+  allowPiece,
+  lowerBlocker,
+  removeSkill,
   previewSuggestion,
   runSearch,
   togglePin,
@@ -147,22 +149,19 @@ test('three sets can be pinned, and are compared in the order of the results', a
 
 test.each([
   ['excluding a piece', EASY_QUERY, excludePiece('a'), { excludedPieceIds: ['a'] }],
+  ['removing a skill', BLOCKED_QUERY, removeSkill('leviathans-fury'), { skills: [BLOCKED_QUERY.skills[0]] }],
   [
-    'dropping a skill',
+    'lowering a blocker',
     BLOCKED_QUERY,
-    lowerSkill(level('leviathans-fury', 0)),
-    { skills: [BLOCKED_QUERY.skills[0]] },
+    lowerBlocker('gore-magalas-tyranny'),
+    { skills: [level('gore-magalas-tyranny', 1), BLOCKED_QUERY.skills[1]] },
   ],
-  [
-    'lowering a skill',
-    EASY_QUERY,
-    lowerSkill(level('attack-boost', 1)),
-    { skills: [level('attack-boost', 1)] },
-  ],
+  ['allowing a piece', { ...EASY_QUERY, excludedPieceIds: ['a'] }, allowPiece('a'), { excludedPieceIds: [] }],
   ['clearing the skills', EASY_QUERY, clearSkills(), { skills: [] }],
   ['allowing all armor', NO_ARMOR_QUERY, allowAllArmor(), { maxRarity: null, excludedPieceIds: [] }],
-])('%s can be undone, also after a double tap', (_, query, edit, change) => {
+])('%s can be undone, also after a double tap', async (_, query, edit, change) => {
   const store = storeFor(query);
+  await store.search();
   store.dispatch(edit);
   store.dispatch(edit);
   expect(store.read(selectQuery)).toEqual({ ...query, ...change });

@@ -3,6 +3,7 @@ import { skillName } from '@/core/game/skills';
 import type { SkillLevel } from '@/core/game/types';
 import { wilds } from '@/core/game/wilds';
 import { levelIn } from '@/core/sets/queryEdits';
+import { sacrifices } from '@/core/sets/queryHints';
 import { pieceName } from '@/core/sets/setLayout';
 import { findSets } from '@/core/solver/findSets';
 import { lookUpCharms } from '@/core/solver/lookUpCharms';
@@ -10,7 +11,7 @@ import type { Pacing, Suggestion } from '@/core/solver/types';
 import type { AppThunk } from '@/store';
 import { selectCharms } from '../charms/slice';
 import { noticeShown } from '../notices';
-import { selectPinnedRanks, selectSearchedQuery } from './selectors';
+import { selectFindings, selectPinnedRanks, selectSearchedQuery } from './selectors';
 import {
   MAX_PINNED,
   pieceAllowed,
@@ -105,7 +106,7 @@ export const excludePiece =
   };
 
 /** Level 0 removes the skill. */
-export const lowerSkill =
+const lowerSkill =
   ({ skillId, level }: SkillLevel): AppThunk =>
   (dispatch, getState) => {
     const before = levelIn(selectQuery(getState()).skills, skillId);
@@ -115,6 +116,26 @@ export const lowerSkill =
     dispatch(
       noticeShown(`${skillName(wilds, skillId)} ${change}`, skillLevelSet({ skillId, level: before })),
     );
+  };
+
+export const removeSkill = (skillId: string): AppThunk => lowerSkill({ skillId, level: 0 });
+
+/** Lowers a skill that blocks the build to the level that the lookup found. */
+export const lowerBlocker =
+  (skillId: string): AppThunk =>
+  (dispatch, getState) => {
+    const findings = selectFindings(getState());
+    const change =
+      findings.stage === 'lookup' &&
+      sacrifices(findings.lookup).find((offered) => offered.skillId === skillId);
+    if (change) dispatch(lowerSkill(change));
+  };
+
+export const allowPiece =
+  (pieceId: string): AppThunk =>
+  (dispatch) => {
+    dispatch(pieceAllowed(pieceId));
+    dispatch(noticeShown(`${pieceName(wilds, pieceId)} allowed again`, pieceExcluded(pieceId)));
   };
 
 export const clearSkills = (): AppThunk => (dispatch, getState) => {
