@@ -26,11 +26,11 @@ test('a level runs from 1 to the maximum, and picks outlast a change of the sear
   await page.getByRole('checkbox', { name: 'Attack Boost' }).click();
   await expect(page.getByRole('button', { name: 'Raise Attack Boost' })).toBeDisabled();
   await tap(page, 'Lower Attack Boost');
-  await skillField(page).fill('agitator');
-  await tap(page, 'Raise Agitator');
+  await skillField(page).fill('critical eye');
+  await tap(page, 'Raise Critical Eye');
   await tap(page, 'Confirm');
   await expect(page.getByText(/^\d\/\d$/)).toHaveText(['4/5', '1/5']);
-  await expect(page.getByRole('button', { name: 'Lower Agitator' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Lower Critical Eye' })).toBeDisabled();
 
   await page.getByRole('button', { name: 'Remove Attack Boost' }).dblclick();
   await expect(page.getByText(/^\d\/\d$/)).toHaveText(['1/5']);

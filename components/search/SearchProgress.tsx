@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import type { Working } from '@/features/search/slice';
 import { useGoBack } from '@/hooks/useGoBack';
+import { palette, radius } from '@/theme/tokens';
 import { ActionButton } from '../common/ActionButton';
 import { Panel } from '../common/Panel';
 import { ScrollBody } from '../common/ScrollBody';
@@ -20,8 +20,13 @@ export function SearchProgress({ stage, progress }: Working) {
       {progress !== null && (
         <Panel>
           <Words variant="strong">{STAGE_LABELS[stage]}…</Words>
-          <View style={styles.track}>
-            <ProgressBar aria-label="Progress" progress={progress} />
+          <View
+            role="progressbar"
+            aria-label="Progress"
+            aria-valuenow={Math.round(progress * 100)}
+            style={styles.track}
+          >
+            <View style={[styles.done, { width: `${progress * 100}%` }]} />
           </View>
           <ActionButton look="tinted" label="Cancel" onPress={goBack} />
         </Panel>
@@ -31,5 +36,7 @@ export function SearchProgress({ stage, progress }: Working) {
   );
 }
 
-// In a browser, Paper's bar fills the height of its parent.
-const styles = StyleSheet.create({ track: { height: 4 } });
+const styles = StyleSheet.create({
+  track: { height: 6, borderRadius: radius.round, overflow: 'hidden', backgroundColor: palette.hairline },
+  done: { flex: 1, backgroundColor: palette.accent },
+});
