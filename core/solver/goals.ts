@@ -1,6 +1,7 @@
 import type { Game } from '../game/indexGame';
 import { levelIn, pointsForLevel } from '../game/skills';
 import type { Decoration, SkillCategory, SkillLevel } from '../game/types';
+import { sum } from '../lists';
 import type { Weapon } from '../sets/gear';
 import { ROOM_BY_LEVEL } from './room';
 
@@ -18,7 +19,8 @@ export type Goal = {
   room: number;
 };
 
-export type Goals = { all: Goal[]; bySkillId: Map<string, Goal> };
+/** `room` is what the armor decorations would take if no gear gave any points. */
+export type Goals = { all: Goal[]; bySkillId: Map<string, Goal>; room: number };
 
 export function goalsOf(game: Game, skills: readonly SkillLevel[], weapon: Weapon): Goals {
   const all = skills
@@ -30,5 +32,9 @@ export function goalsOf(game: Game, skills: readonly SkillLevel[], weapon: Weapo
       return { skillId, category: skill.category, number: at + 1, points, missing: points, decoration, room };
     })
     .filter((goal) => goal.points > 0);
-  return { all, bySkillId: new Map(all.map((goal) => [goal.skillId, goal])) };
+  return {
+    all,
+    bySkillId: new Map(all.map((goal) => [goal.skillId, goal])),
+    room: sum(all.map((goal) => goal.points * goal.room)),
+  };
 }

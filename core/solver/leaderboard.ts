@@ -27,11 +27,11 @@ export function createLeaderboard() {
     entries,
     floor: 0,
 
-    /** Looks for sets with at least `leastDefense` and less than `settledDefense`. False if none could enter. */
-    beginRound(leastDefense: number, settledDefense: number): boolean {
-      settledScore = settledDefense * DEFENSE_WEIGHT;
-      board.floor = Math.max(scoreToEnter(), leastDefense * DEFENSE_WEIGHT);
-      return board.floor < settledScore;
+    /** Takes sets from score `least` up to just below `settled`. False if none of those could enter. */
+    lookBetween(least: number, settled: number): boolean {
+      settledScore = settled;
+      board.floor = Math.max(scoreToEnter(), least);
+      return board.floor < settled;
     },
 
     visit(frame: Frame): boolean {

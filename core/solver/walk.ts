@@ -1,6 +1,5 @@
 // Branch and bound over the five armor parts, as a loop over frames so that it can pause anywhere.
-import { sum } from '../lists';
-import type { Goal } from './goals';
+import type { Goals } from './goals';
 import { addPoints, afterSuccess, type Item } from './items';
 import type { Work } from './pacing';
 import { EVEN, levelsIn, openLevels } from './room';
@@ -92,10 +91,10 @@ function linkFrames(parent: Frame | null, count: number): Frame {
 }
 
 /** Visits every five pieces that could reach the purpose's floor with some charm. */
-export function* walk(goals: Goal[], start: Stage, purpose: Purpose): Work {
+export function* walk(goals: Goals, start: Stage, purpose: Purpose): Work {
   // Five parts, the charm, and a last frame for the totals.
   let frame = linkFrames(null, 7);
-  frame.balance = EVEN - sum(goals.map((goal) => goal.points * goal.room));
+  frame.balance = EVEN - goals.room;
   frame.branch = start.first;
   frame.cursor = start.first!.shelf.first;
 

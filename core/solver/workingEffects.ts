@@ -72,6 +72,6 @@ export function* findWorkingEffects(
         return false;
       },
     };
-    if (stages.length > 0) yield* walk(goals.all, stages[stages.length - 1], purpose);
+    if (stages.length > 0) yield* walk(goals, stages[stages.length - 1], purpose);
   }
 }
