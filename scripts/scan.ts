@@ -1,24 +1,19 @@
 // npm run -s scan -- --language en|ja IMAGE...
 // Reads each image as one camera frame and prints a JSON line of its charms.
 import { wilds } from '@/core/game/wilds';
-import { decodeJpeg } from '@/core/scan/decodeJpeg';
 import { readFrame } from '@/core/scan/readFrame';
-import type { PanelReading, Pixels } from '@/core/scan/types';
+import type { PanelReading } from '@/core/scan/types';
 import { createTesseractReader } from '@/services/recognition/tesseract/reader';
-import fs from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { printJsonLine, runCommand } from './lib/cli';
+import { readPicture } from './lib/readPicture';
 
 const USAGE = 'Usage: npm run -s scan -- --language en|ja IMAGE...';
 const MODEL_FILES = {
   en: 'eng/4.0.0_best_int/eng.traineddata.gz',
   ja: 'jpn/4.0.0_best_int/jpn.traineddata.gz',
 };
-
-function readPicture(file: string): Pixels {
-  return decodeJpeg(fs.readFileSync(file));
-}
 
 function describe(panel: PanelReading) {
   if (panel.status === 'valid') return { ...panel.charm, valid: true };
@@ -37,6 +32,7 @@ void runCommand(async () => {
   const langPath = path.dirname(require.resolve(`@tesseract.js-data/${MODEL_FILES[language]}`));
   const reader = createTesseractReader({ langPath });
   for (const file of files) {
+    // A file that fails is reported, and the rest are still read.
     await runCommand(async () => {
       const start = performance.now();
       const frame = await reader.recognize(readPicture(file), language);

@@ -20,10 +20,11 @@ function glyphsOfRun({ text, box, corners }: TextRun): Span[] {
 }
 
 /** A span for each character, in the engine's order. */
-export const glyphsOf = (lines: readonly TextLine[]): Span[] =>
-  lines.flatMap((line) => (line.words?.length ? line.words : [line])).flatMap(glyphsOfRun);
+export const glyphsOf = (line: TextLine): Span[] =>
+  (line.words?.length ? line.words : [line]).flatMap(glyphsOfRun);
 
-export const textOf = (glyphs: readonly Span[]): string => glyphs.map(({ text }) => text).join('');
+export const textOf = (glyphs: readonly { text: string }[]): string =>
+  glyphs.map(({ text }) => text).join('');
 
 export const joinGlyphs = (glyphs: readonly Span[]): Span => ({
   text: textOf(glyphs),

@@ -1,10 +1,9 @@
 // From a panel's text to all that it may mean, before the roll tables have their say.
-import type { Game } from '../game/indexGame';
 import type { CharmRarity, ForgedCharm } from '../game/types';
 import type { PanelText } from './findPanels';
-import { fold, possibleItems } from './names';
-import type { GameLanguage } from './types';
-import { vocabularyOf } from './vocabulary';
+import { CHARM_WORD } from './labels';
+import { possibleItems } from './names';
+import type { Vocabulary } from './vocabulary';
 
 export type CardEvidence = { skillIds: string[]; level: number | null };
 
@@ -13,30 +12,40 @@ export type Evidence = {
   names: (CharmRarity | ForgedCharm)[];
   rarity: number | null;
   cards: CardEvidence[];
+  /** The place of the next card is out of view, or has text that means nothing. */
+  mayHideCard: boolean;
 };
 
-/** In every charm's name and no weapon's or armor's. One of its characters may be misread. */
-const CHARM_WORD = { en: /.harm|c.arm|ch.rm|cha.{1,2}m|char./, ja: /護石|の護|の.石/ };
-const FOLDED_TIER = new RegExp(`(charm|石)[${fold('IV')}]+$`);
+/** A forged charm's numeral as it is folded. The vocabulary leaves it out. */
+const TIER = /(charm|石)[1v]+$/;
 
 function numberIn(text: string, pattern: RegExp): number | null {
   const digit = pattern.exec(text)?.[1];
   return digit ? Number(digit) : null;
 }
 
-/** Null for a panel that is not a charm's. */
-export function interpret(game: Game, text: PanelText, language: GameLanguage): Evidence | null {
-  if (!CHARM_WORD[language].test(text.name)) return null;
-  const { charms, skills } = vocabularyOf(game, language);
+// Each takes a field's folded text.
+export const levelIn = (text: string) => numberIn(text, /[vy]([1-7])/);
+export const rarityIn = (text: string) => numberIn(text, /(?:re|ty)([1-8])$/);
+export const skillsIn = (text: string, { skills }: Vocabulary) => possibleItems(skills, text);
+export const charmsIn = (text: string, { charms }: Vocabulary) =>
+  CHARM_WORD.test(text) ? possibleItems(charms, text.replace(TIER, '$1')) : [];
+
+/** Null for a panel that is not a charm's, shows no skills, or is cut off in a card, where "Guard Up" could read "Guard". */
+export function interpret(text: PanelText, cardsInView: number, vocabulary: Vocabulary): Evidence | null {
+  if (!CHARM_WORD.test(text.name)) return null;
   const cards = text.cards.map(({ name, level }) => ({
-    skillIds: possibleItems(skills, name),
-    level: numberIn(level, /[vy]([1-7])/),
+    skillIds: skillsIn(name, vocabulary),
+    level: levelIn(level),
   }));
   const count =
     cards.map(({ skillIds, level }) => skillIds.length > 0 || level !== null).lastIndexOf(true) + 1;
+  if (count === 0 || count > cardsInView) return null;
+  const next: PanelText['cards'][number] | undefined = text.cards[count];
   return {
-    names: possibleItems(charms, text.name.replace(FOLDED_TIER, '$1')),
-    rarity: numberIn(text.rarity, /(?:re|ty)([1-8])$/),
+    names: charmsIn(text.name, vocabulary),
+    rarity: rarityIn(text.rarity),
     cards: cards.slice(0, count),
+    mayHideCard: next !== undefined && (count === cardsInView || next.name.length + next.level.length > 1),
   };
 }

@@ -1,7 +1,8 @@
 // Tolerant matching of recognised text against the game's names.
 
 /** Each group's characters are taken for its first, because engines confuse them. */
-const LOOKALIKES = '1il|! 0o 力カ 口ロ 一ー 工エェ 卜ト 夕タ 二ニ 八ハ 才オォ アァ イィ ツッ ヤャ ユュ ヨョ';
+const LOOKALIKES =
+  '1il|! 0o 氷永 雷電 力カ 口ロ 一ー 工エェ 卜ト 夕タ 二ニ 八ハ 才オォ アァ イィ ツッ ヤャ ユュ ヨョ';
 const FOLDED = new Map(LOOKALIKES.split(' ').flatMap((group) => [...group].map((one) => [one, group[0]])));
 
 /** Text without what recognition gets wrong: case, width, accents, voicing marks, spaces and punctuation. */
@@ -38,18 +39,24 @@ function sharedLength({ positions }: Entry<unknown>, characters: string[]): numb
 }
 
 /**
- * All that a folded text may name. Unless it is exact, a name is ruled out only by explaining fewer of its
- * characters than the likeliest does. So "?属性強化" stays open between 毒, 麻痺 and 睡眠, whatever their lengths.
+ * All that a folded text may name. Unless it is exact, a name is ruled out only if it explains fewer of the
+ * characters than the likeliest does and needs more faults. So "?属性強化" stays open between 毒, 麻痺 and 睡眠.
  */
 export function possibleItems<Item>(entries: readonly Entry<Item>[], text: string): Item[] {
   const exact = entries.filter((entry) => entry.text === text);
   if (exact.length > 0 || !text) return exact.map(({ item }) => item);
 
   const characters = text.split('');
-  const shared = entries.map((entry) => sharedLength(entry, characters));
-  const likeness = entries.map((entry, at) => (2 * shared[at]) / (entry.text.length + text.length));
-  const best = Math.max(...likeness);
-  if (best < LEAST_LIKENESS) return [];
-  const needed = Math.min(...shared.filter((_, at) => likeness[at] === best));
-  return entries.filter((_, at) => shared[at] >= needed).map(({ item }) => item);
+  const compared = entries.map((entry) => {
+    const shared = sharedLength(entry, characters);
+    const faults = Math.max(entry.text.length, text.length) - shared;
+    return { item: entry.item, shared, faults, likeness: (2 * shared) / (entry.text.length + text.length) };
+  });
+  const likeliest = compared.reduce((best, next) => (next.likeness > best.likeness ? next : best));
+  if (likeliest.likeness < LEAST_LIKENESS) return [];
+  // In a text with several faults, the one character that sets two names apart may be another.
+  const needed = likeliest.shared - (likeliest.faults > 1 ? 1 : 0);
+  return compared
+    .filter(({ shared, faults }) => shared > 0 && (shared >= needed || faults <= likeliest.faults))
+    .map(({ item }) => item);
 }

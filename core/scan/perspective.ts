@@ -1,8 +1,11 @@
 // How a flat panel looks from a camera, and how to work that out from a few known points.
-import type { Point } from './types';
+import { distance } from './geometry';
+import type { Box, Point, Size } from './types';
 
 /** A 3 by 3 projective matrix, row by row. */
 export type Perspective = readonly number[];
+
+export const UNCHANGED: Perspective = [1, 0, 0, 0, 1, 0, 0, 0, 1];
 
 /** A point of the frame that is known to lie at `value` on one axis of the panel. */
 export type Clue = { seen: Point; axis: 'x' | 'y'; value: number; weight: number };
@@ -19,8 +22,7 @@ export const invert = ([a, b, c, d, e, f, g, h, i]: Perspective): Perspective =>
   d * h - e * g, b * g - a * h, a * e - b * d,
 ];
 
-/** `first`, and after it `second`. */
-export const chain = (first: Perspective, second: Perspective): Perspective =>
+const multiply = (first: Perspective, second: Perspective): Perspective =>
   first.map((_, at) => {
     const column = at % 3;
     const row = at - column;
@@ -28,6 +30,21 @@ export const chain = (first: Perspective, second: Perspective): Perspective =>
       second[row] * first[column] + second[row + 1] * first[column + 3] + second[row + 2] * first[column + 6]
     );
   });
+
+/** One after the other. */
+export const chain = (...steps: Perspective[]): Perspective => steps.reduce(multiply);
+
+/** From the pixels of an image of this size to the box that it shows. */
+// prettier-ignore
+export const intoBox = (size: Size, box: Box): Perspective => [
+  box.width / size.width, 0, box.left,
+  0, box.height / size.height, box.top,
+  0, 0, 1,
+];
+
+/** How long one unit across becomes, near a point. */
+export const scaleAt = (m: Perspective, { x, y }: Point): number =>
+  distance(project(m, { x, y }), project(m, { x: x + 1, y }));
 
 /** The shift, turn and zoom that take two points to two others. */
 export function aligning([a, b]: Point[], [toA, toB]: Point[]): Perspective {
@@ -37,7 +54,6 @@ export function aligning([a, b]: Point[], [toA, toB]: Point[]): Perspective {
   return [cos, -sin, toA.x - cos * a.x + sin * a.y, sin, cos, toA.y - sin * a.x - cos * a.y, 0, 0, 1];
 }
 
-const NO_CHANGE = [1, 0, 0, 0, 1, 0, 0, 0];
 /** How far each term is expected to stray from the guess. It holds the fit steady where clues are few. */
 const LEEWAY = [0.1, 0.1, 30, 0.1, 0.1, 30, 0.0005, 0.0005];
 /** A clue that misses by this many panel units counts half as much in the next round. */
@@ -57,9 +73,7 @@ function solve(rows: number[][]): number[] {
 
 function leastSquares(clues: readonly Clue[]): Perspective {
   const rows = LEEWAY.map((leeway, at) =>
-    [...NO_CHANGE.map((_, column) => (column === at ? 1 : 0)), NO_CHANGE[at]].map(
-      (term) => term / leeway ** 2,
-    ),
+    [...LEEWAY.map((_, column) => (column === at ? 1 : 0)), UNCHANGED[at]].map((term) => term / leeway ** 2),
   );
   for (const { seen, axis, value, weight } of clues) {
     const { x, y } = seen;

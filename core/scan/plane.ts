@@ -1,5 +1,5 @@
 import type { Perspective } from './perspective';
-import type { Pixels } from './types';
+import type { Pixels, Size } from './types';
 
 /** One number a pixel, row by row. */
 export type Plane = { width: number; height: number; values: Float32Array };
@@ -17,7 +17,7 @@ export function planeOf(
 export const luma = (r: number, g: number, b: number): number => 0.3 * r + 0.59 * g + 0.11 * b;
 
 /** A new plane, each pixel taken from where `toSource` puts it. The source's edges repeat outwards. */
-export function warp(source: Plane, toSource: Perspective, width: number, height: number): Plane {
+export function warp(source: Plane, toSource: Perspective, { width, height }: Size): Plane {
   const [a, b, c, d, e, f, g, h, i] = toSource;
   const { values: from, width: stride } = source;
   const [lastX, lastY] = [source.width - 1.001, source.height - 1.001];

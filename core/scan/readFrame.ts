@@ -1,18 +1,23 @@
 import type { Game } from '../game/indexGame';
 import { findPanels, type Panel } from './findPanels';
-import { distance } from './geometry';
+import { isInside } from './geometry';
 import { interpret } from './interpret';
-import { CHARM_LEVEL, RARITY } from './layout';
-import { project } from './perspective';
+import { CARDS, SKILLS_HEADING } from './layout';
+import { project, scaleAt } from './perspective';
 import { readSlots } from './readSlots';
 import { settle } from './settle';
 import type { Frame, FrameReading, GameLanguage, PanelReading } from './types';
+import { vocabularyOf } from './vocabulary';
 
-/** Frame pixels to a panel unit. ML Kit wants characters 16 px high, and the game's are 13 units. */
+/** In frame pixels to a panel unit. ML Kit wants characters 16 px high, and the game's are 13 units. */
 const COMFORTABLE_SCALE = 1.25;
 
-const scaleOf = ({ toFrame }: Panel): number =>
-  distance(project(toFrame, CHARM_LEVEL), project(toFrame, RARITY)) / distance(CHARM_LEVEL, RARITY);
+function countCardsInView({ width, height }: Frame, { toFrame }: Panel): number {
+  const view = { left: 0, top: 0, width, height };
+  return CARDS.filter(({ name, level }) =>
+    [name, level].every((place) => isInside(project(toFrame, place), view)),
+  ).length;
+}
 
 async function readPanel(
   game: Game,
@@ -20,7 +25,7 @@ async function readPanel(
   panel: Panel,
   language: GameLanguage,
 ): Promise<PanelReading | null> {
-  const evidence = interpret(game, panel.text, language);
+  const evidence = interpret(panel.text, countCardsInView(frame, panel), vocabularyOf(game, language));
   const reading = evidence && settle(game, evidence);
   if (reading?.status !== 'needsSlots') return reading;
   const { rarity, skills, patterns } = reading;
@@ -34,6 +39,6 @@ export async function readFrame(game: Game, frame: Frame, language: GameLanguage
   const readings = await Promise.all(found.map((panel) => readPanel(game, frame, panel, language)));
   return {
     panels: readings.filter((reading) => reading !== null),
-    tooFar: found.some((panel) => scaleOf(panel) < COMFORTABLE_SCALE),
+    tooFar: found.some(({ toFrame }) => scaleAt(toFrame, SKILLS_HEADING) < COMFORTABLE_SCALE),
   };
 }

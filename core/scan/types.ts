@@ -5,6 +5,7 @@ export type GameLanguage = 'en' | 'ja';
 
 /** In the frame's pixels. */
 export type Point = { x: number; y: number };
+export type Size = { width: number; height: number };
 export type Box = { left: number; top: number; width: number; height: number };
 
 /** `corners` run clockwise from the top left, where the engine gives them. */

@@ -7,14 +7,12 @@ import type { GameLanguage } from './types';
 export type Vocabulary = { charms: Entry<CharmRarity | ForgedCharm>[]; skills: Entry<string>[] };
 
 /** A forged charm's numeral is a row of strokes that engines miscount, so its skill level tells the tier. */
-const TIER = / [IV]+$|[Ⅰ-Ⅴ]$/;
+export const withoutTier = (name: string): string => name.replace(/ [IV]+$|[Ⅰ-Ⅴ]$/, '');
 
 function buildVocabulary(game: Game, language: GameLanguage): Vocabulary {
   const key = language === 'ja' ? 'nameJa' : 'name';
   return {
-    charms: [...game.charmRarities, ...game.forgedCharms].map((row) =>
-      entryFor(row, row[key].replace(TIER, '')),
-    ),
+    charms: [...game.charmRarities, ...game.forgedCharms].map((row) => entryFor(row, withoutTier(row[key]))),
     skills: game.skills
       .filter((skill) => !skill.piecesPerLevel)
       .map((skill) => entryFor(skill.id, skill[key])),

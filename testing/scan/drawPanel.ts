@@ -5,7 +5,7 @@ import { boxAround, cornersOf } from '@/core/scan/geometry';
 import * as layout from '@/core/scan/layout';
 import { invert, project, type Perspective } from '@/core/scan/perspective';
 import { BADGE, ICON_HEIGHT, ICON_SHADES, ICON_WIDTH, SLOT_ICONS } from '@/core/scan/slotIcons';
-import type { Box, Frame, GameLanguage, TextLine, TextRun } from '@/core/scan/types';
+import type { Box, Frame, GameLanguage, Point, TextLine, TextRun } from '@/core/scan/types';
 
 export type Drawing = {
   language?: GameLanguage;
@@ -33,9 +33,9 @@ const grey = (shade: number) => [shade, shade, shade];
 
 function textsOf(charm: CharmSpec, { language = 'en', misread = (text) => text }: Drawing) {
   const say = (en: string, ja: string) => (language === 'ja' ? ja : en);
-  const nameOf = (row) => say(row.name, row.nameJa);
+  const nameOf = (row?: { name: string; nameJa: string }) => (row ? say(row.name, row.nameJa) : '');
   const named =
-    wilds.forgedCharmById.get(charm.forgedId) ??
+    wilds.forgedCharmById.get(charm.forgedId ?? '') ??
     wilds.charmRarities.find((row) => row.rarity === charm.rarity);
   const texts: [layout.Place, string][] = [
     [layout.TITLE, say('Equipment Info', '装備詳細')],
@@ -128,9 +128,9 @@ export function drawPanel(charm: CharmSpec, drawing: Drawing = {}): Frame {
   const { toFrame, ...size } = viewOf(drawing);
   const toPanel = invert(toFrame);
   const patches = patchesOf(charm, drawing).reverse();
-  const colourAt = (point) => {
+  const colourAt = (point: Point) => {
     const { x, y } = project(toPanel, point);
-    const isHere = ({ left, top, width, height }) =>
+    const isHere = ({ left, top, width, height }: Box) =>
       y >= top && y < top + height && x >= left && x < left + width;
     return patches.find(isHere)?.colour ?? BACKGROUND;
   };
@@ -168,4 +168,15 @@ export function drawPanelSvg(charm: CharmSpec, drawing: Omit<Drawing, 'keystone'
       ${[...patches, ...texts].join('')}
     </g>
   </svg>`;
+}
+
+/** The equipment box: the equipped charm's panel, and to its right that of the charm under the cursor. */
+export function sideBySide(equipped: CharmSpec, chosen: CharmSpec, drawing: Drawing = {}): Frame {
+  const left = drawPanel(equipped, drawing);
+  const right = drawPanel(chosen, { ...drawing, shift: 240 });
+  return {
+    ...right,
+    lines: [...left.lines, ...right.lines].sort((a, b) => a.box.top - b.box.top),
+    readPixels: (region, width) => (region.left < left.width ? left : right).readPixels(region, width),
+  };
 }

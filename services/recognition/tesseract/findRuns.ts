@@ -1,80 +1,91 @@
 // Finds the runs of text in a picture. Tesseract's own page layout loses short and tilted ones.
-import { boxAround } from '@/core/scan/geometry';
+import type { Plane } from '@/core/scan/plane';
 import type { Box, Point } from '@/core/scan/types';
+import { FAINTEST_INK, soften, spread } from './ink';
+import type { Cutout } from './readCutout';
 
-/** An upright box in axes turned by `angle` about the picture's origin. */
-export type Run = Box & { angle: number };
-
-type Blob = Box & { outline: Point[] };
+/** Touching pixels: a letter, or a part of one. */
+type Blob = Box & { points: Point[]; contrast: number };
 
 const TEXT_HEIGHTS = { least: 8, most: 90 };
+/** In radians. */
 const STEEPEST = 0.3;
+const MOST_BLOBS = 2500;
+const MOST_RUNS = 80;
 
-/** Groups of touching pixels. It clears `strokes` as it goes. */
-function findBlobs(strokes: Uint8Array, width: number): Blob[] {
+/** The box around the pixels, in axes turned by `angle`. */
+function turnedBox(points: Point[], angle: number): Box {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    left = Math.min(left, x * cos + y * sin);
+    right = Math.max(right, x * cos + y * sin);
+    top = Math.min(top, y * cos - x * sin);
+    bottom = Math.max(bottom, y * cos - x * sin);
+  }
+  return { left, top, width: right - left + 1, height: bottom - top + 1 };
+}
+
+function findBlobs(ink: Plane): Blob[] {
+  const soft = soften(ink);
+  const peaks = spread(soft, 7).values;
+  const strokes = soft.values.map((value, at) =>
+    value > Math.max(FAINTEST_INK, 0.55 * peaks[at]) ? value : 0,
+  );
   const blobs: Blob[] = [];
-  const steps = [-1, 1, -width, width];
   for (let seed = 0; seed < strokes.length; seed++) {
     if (!strokes[seed]) continue;
-    const pixels = [seed];
-    strokes[seed] = 0;
-    for (const at of pixels) {
-      for (const step of steps) {
-        if (strokes[at + step]) pixels.push(at + step);
-        if (strokes[at + step]) strokes[at + step] = 0;
-      }
+    const points: Point[] = [];
+    let contrast = 0;
+    for (const waiting = [seed]; waiting.length > 0;) {
+      const at = waiting.pop()!;
+      if (!strokes[at]) continue;
+      contrast = Math.max(contrast, strokes[at]);
+      strokes[at] = 0;
+      points.push({ x: at % ink.width, y: Math.floor(at / ink.width) });
+      waiting.push(at - 1, at + 1, at - ink.width, at + ink.width);
     }
-    if (pixels.length < 5 || pixels.length > 2 * TEXT_HEIGHTS.most ** 2) continue;
-    const outline = pixels.map((at) => ({ x: at % width, y: Math.floor(at / width) }));
-    const box = boxAround(outline);
-    const isRule = box.width > 8 * box.height || pixels.length < 0.12 * box.width * box.height;
-    if (!isRule && box.height < TEXT_HEIGHTS.most)
-      blobs.push({ ...box, width: box.width + 1, height: box.height + 1, outline });
+    blobs.push({ ...turnedBox(points, 0), points, contrast });
   }
   return blobs;
 }
 
-function areNeighbours(a: Box, b: Box): boolean {
+const mayBeText = ({ width, height, points }: Blob): boolean =>
+  points.length > Math.max(4, 0.12 * width * height) && width < 8 * height && height < TEXT_HEIGHTS.most;
+
+function areNeighbours(a: Blob, b: Blob): boolean {
   const gap = Math.max(a.left, b.left) - Math.min(a.left + a.width, b.left + b.width);
   const overlap = Math.min(a.top + a.height, b.top + b.height) - Math.max(a.top, b.top);
-  const [low, high] = [Math.min(a.height, b.height), Math.max(a.height, b.height)];
-  return overlap > 0.6 * low && gap < Math.min(0.9 * high, 1.2 * low + 0.1 * high);
+  const low = Math.min(a.height, b.height);
+  const high = Math.max(a.height, b.height);
+  return (
+    overlap > 0.6 * low &&
+    gap < (high < 1.8 * low ? 0.9 : 0.3) * high &&
+    Math.min(a.contrast, b.contrast) > 0.55 * Math.max(a.contrast, b.contrast)
+  );
 }
 
 function groupNeighbours(blobs: Blob[]): Blob[][] {
-  const left = new Set(blobs);
+  const unplaced = new Set(blobs);
   const groups: Blob[][] = [];
-  for (const seed of left) {
+  for (const seed of unplaced) {
     const group = [seed];
-    left.delete(seed);
+    unplaced.delete(seed);
     for (const member of group) {
-      for (const other of left) if (areNeighbours(member, other) && left.delete(other)) group.push(other);
+      for (const other of unplaced)
+        if (areNeighbours(member, other) && unplaced.delete(other)) group.push(other);
     }
     groups.push(group);
   }
   return groups;
 }
 
-function runAround(points: Point[], angle: number): Run {
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { x, y } of points) {
-    const along = (x + 0.5) * cos + (y + 0.5) * sin;
-    const down = (y + 0.5) * cos - (x + 0.5) * sin;
-    left = Math.min(left, along - 0.5);
-    right = Math.max(right, along + 0.5);
-    top = Math.min(top, down - 0.5);
-    bottom = Math.max(bottom, down + 0.5);
-  }
-  return { left, top, width: right - left, height: bottom - top, angle };
-}
-
-/** The angle at which the points pile up most sharply into rows. */
+/** The angle at which the pixels pile up most sharply into rows. */
 function slantOf(points: Point[]): number {
-  const { left, top, width, height } = runAround(points, 0);
+  const { left, top, width, height } = turnedBox(points, 0);
   let best = { angle: 0, sharpness: 0 };
   for (let angle = -STEEPEST; angle <= STEEPEST; angle += 0.01) {
-    const rows = new Float32Array(Math.ceil(height + width) + 2);
+    const rows = new Float32Array(height + width + 2);
     const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
     for (const { x, y } of points) {
       const down = (y - top) * cos - (x - left) * sin + width / 2;
@@ -87,16 +98,26 @@ function slantOf(points: Point[]): number {
   return best.angle;
 }
 
-export function findRuns(strokes: Uint8Array, width: number): Run[] {
-  return groupNeighbours(findBlobs(strokes, width))
-    .map((group) => group.flatMap(({ outline }) => outline))
-    .filter((points) => points.length > 30)
-    .map((points) => {
-      const up = runAround(points, 0);
-      return runAround(points, up.width > 1.6 * up.height ? slantOf(points) : 0);
-    })
+function cutoutOf(group: Blob[]): Cutout {
+  const points = group.flatMap((blob) => blob.points);
+  const angle = slantOf(points);
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  return { box: turnedBox(points, angle), toPicture: [cos, -sin, 0, sin, cos, 0, 0, 0, 1] };
+}
+
+const strongest = <Item>(items: Item[], strength: (item: Item) => number, count: number): Item[] =>
+  items.sort((a, b) => strength(b) - strength(a)).slice(0, count);
+
+/** The likeliest runs, few enough that a busy picture cannot stall the scan. */
+export function findRuns(ink: Plane): Cutout[] {
+  const blobs = strongest(findBlobs(ink).filter(mayBeText), (blob) => blob.contrast, MOST_BLOBS);
+  const runs = groupNeighbours(blobs)
+    .map((group) => ({ ...cutoutOf(group), contrast: Math.max(...group.map((blob) => blob.contrast)) }))
     .filter(
-      ({ width, height }) =>
-        height >= TEXT_HEIGHTS.least && height < TEXT_HEIGHTS.most && width > 0.7 * height,
+      ({ box }) =>
+        box.height >= TEXT_HEIGHTS.least && box.width > 1.5 * box.height && box.width < 12 * box.height,
     );
+  return strongest(runs, ({ contrast }) => contrast, MOST_RUNS).filter(
+    ({ contrast }) => contrast > 0.3 * runs[0].contrast,
+  );
 }

@@ -1,10 +1,10 @@
 // The game's text is light and thin, on any background and under glare. This lifts it off the rest.
-import { luma, planeOf, type Plane } from '@/core/scan/plane';
-import type { Pixels } from '@/core/scan/types';
+import type { Plane } from '@/core/scan/plane';
 
-/** Wider than any stroke of the text, in pixels either side. */
-const STROKE_REACH = 7;
-const FAINTEST_INK = 22;
+/** Less contrast than this, out of 255, is noise or ornament. */
+export const FAINTEST_INK = 22;
+/** In pixels. Anything over twice as wide as this, both ways, is background. */
+const STROKE_REACH = 15;
 
 /** Filters the rows and turns them into columns, so that two passes filter both ways. */
 function sweep({ width, height, values }: Plane, filter: (row: Float32Array) => void): Plane {
@@ -20,8 +20,8 @@ function sweep({ width, height, values }: Plane, filter: (row: Float32Array) => 
 
 const bothWays = (plane: Plane, filter: (row: Float32Array) => void) => sweep(sweep(plane, filter), filter);
 
-/** The least or the greatest value within reach of each pixel. Each step doubles the reach. */
-const spread = (plane: Plane, reach: number, sign: 1 | -1): Plane =>
+/** The greatest value within reach of each pixel, or with a sign of -1 the least. Each step doubles the reach. */
+export const spread = (plane: Plane, reach: number, sign: 1 | -1 = 1): Plane =>
   bothWays(plane, (row) => {
     for (let step = 1; step <= reach; step *= 2) {
       for (let x = 0; x + step < row.length; x++)
@@ -31,7 +31,7 @@ const spread = (plane: Plane, reach: number, sign: 1 | -1): Plane =>
     }
   });
 
-const soften = (plane: Plane): Plane =>
+export const soften = (plane: Plane): Plane =>
   bothWays(plane, (row) => {
     for (let x = 1, before = row[0]; x + 1 < row.length; x++) {
       const here = row[x];
@@ -40,20 +40,8 @@ const soften = (plane: Plane): Plane =>
     }
   });
 
-/** How much brighter each pixel is than its background, and which pixels are bright enough to be strokes. */
-export function findInk(picture: Pixels): { ink: Plane; strokes: Uint8Array } {
-  // The brightest channel counts too, or dark blue text would vanish.
-  const light = planeOf(picture, (r, g, b) => (luma(r, g, b) + Math.max(r, g, b)) / 2);
-  const soft = soften(light);
-  const background = spread(spread(soft, STROKE_REACH, -1), STROKE_REACH, 1).values;
-  const above = (plane: Plane) => ({
-    ...plane,
-    values: plane.values.map((value, at) => value - background[at]),
-  });
-  const softInk = above(soft);
-  const peaks = spread(softInk, STROKE_REACH, 1).values;
-  const strokes = new Uint8Array(peaks.length).map((_, at) =>
-    Number(softInk.values[at] > Math.max(FAINTEST_INK, 0.55 * peaks[at])),
-  );
-  return { ink: above(light), strokes };
+/** How much brighter each pixel is than its background. */
+export function inkOf(light: Plane): Plane {
+  const background = spread(spread(soften(light), STROKE_REACH, -1), STROKE_REACH).values;
+  return { ...light, values: light.values.map((value, at) => value - background[at]) };
 }

@@ -1,0 +1,17 @@
+import { wilds } from '@/core/game/wilds';
+import { CARDS } from '@/core/scan/layout';
+import { vocabularyOf } from '@/core/scan/vocabulary';
+import { FIELDS, readField } from './readField';
+
+const skillField = FIELDS.find(({ place }) => place === CARDS[0].name);
+
+test.each([
+  ['two readings that agree are enough', ['水 耐性', '水耐性', '氷耐性'], '水 耐性'],
+  ['readings of two different skills cancel out', ['水耐性', '永耐性'], '?'],
+  ['one clear reading stands among vague ones', ['', '逆虹', '逆襲'], '逆襲'],
+  ['a vague reading is kept for the roll tables', ['', '母耐性'], '母耐性'],
+  ['a character that the model lacks is restored', ['澤 身', '澤身'], '渾身'],
+])('%s', async (_, readings, expected) => {
+  const read = async () => readings.shift() ?? '';
+  expect(await readField(skillField, vocabularyOf(wilds, 'ja'), read)).toBe(expected);
+});

@@ -1,0 +1,64 @@
+// Tesseract is often sure and wrong, as when it reads 氷 as 水. So a field is read in several ways, which must agree.
+import { charmsIn, levelIn, rarityIn, skillsIn } from '@/core/scan/interpret';
+import {
+  CARDS,
+  CHARM_LEVEL,
+  CHARM_NAME,
+  RARITY,
+  SKILLS_HEADING,
+  SLOTS_LABEL,
+  type Place,
+} from '@/core/scan/layout';
+import { fold } from '@/core/scan/names';
+import { withoutTier, type Vocabulary } from '@/core/scan/vocabulary';
+import { PLAIN_LOOK, type Look } from './readCutout';
+
+/** `meaningOf` is falsy for a text that says nothing definite. A label has none, and is read once. */
+export type Field = { place: Place; meaningOf?: (folded: string, vocabulary: Vocabulary) => unknown };
+
+/** The wide one comes early because it shows the dot on 氷. */
+const LOOKS: Look[] = [
+  { height: 24, stretch: 1, gamma: 1.3 },
+  { height: 32, stretch: 1.25, gamma: 1 },
+  PLAIN_LOOK,
+  { height: 28, stretch: 1.1, gamma: 0.8 },
+  { height: 20, stretch: 1.1, gamma: 1 },
+];
+const UNREADABLE = '?';
+
+const onlyOf = <Item>(items: Item[]): Item | undefined => (items.length === 1 ? items[0] : undefined);
+
+export const FIELDS: Field[] = [
+  ...[CHARM_LEVEL, SLOTS_LABEL, SKILLS_HEADING].map((place) => ({ place })),
+  {
+    place: CHARM_NAME,
+    meaningOf: (text, vocabulary) =>
+      onlyOf([...new Set(charmsIn(text, vocabulary).map(({ name }) => withoutTier(name)))]),
+  },
+  { place: RARITY, meaningOf: rarityIn },
+  ...CARDS.flatMap(({ name, level }): Field[] => [
+    { place: name, meaningOf: (text, vocabulary) => onlyOf(skillsIn(text, vocabulary)) },
+    { place: level, meaningOf: levelIn },
+  ]),
+];
+
+/** The Japanese model lacks 嚇 and 渾. No other name has the character beside either. */
+const restoreKanji = (text: string): string => text.replace(/^威 ?./, '威嚇').replace(/^. ?身/, '渾身');
+
+export async function readField(
+  { meaningOf }: Field,
+  vocabulary: Vocabulary,
+  read: (look: Look) => Promise<string>,
+): Promise<string> {
+  if (!meaningOf) return read(PLAIN_LOOK);
+  let vague = '';
+  let definite: { text: string; meaning: unknown } | undefined;
+  for (const look of LOOKS) {
+    const text = restoreKanji(await read(look));
+    const meaning = meaningOf(fold(text), vocabulary);
+    if (meaning && definite) return meaning === definite.meaning ? definite.text : UNREADABLE;
+    if (meaning) definite = { text, meaning };
+    vague ||= text;
+  }
+  return definite?.text ?? vague;
+}

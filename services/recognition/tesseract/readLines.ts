@@ -1,0 +1,80 @@
+// Two passes: a rough one over the picture finds the panels, and a careful one reads their fields.
+import { wilds } from '@/core/game/wilds';
+import { findPanels } from '@/core/scan/findPanels';
+import { boxAround, cornersOf } from '@/core/scan/geometry';
+import { chain, intoBox, project, UNCHANGED, type Perspective } from '@/core/scan/perspective';
+import { luma, planeOf, type Plane } from '@/core/scan/plane';
+import type { GameLanguage, Pixels, TextLine } from '@/core/scan/types';
+import { vocabularyOf, type Vocabulary } from '@/core/scan/vocabulary';
+import type Tesseract from 'tesseract.js';
+import { cropPixels } from './cropPixels';
+import { cutField } from './cutField';
+import { findRuns } from './findRuns';
+import { inkOf } from './ink';
+import { PLAIN_LOOK, readCutout, type Cutout, type Look } from './readCutout';
+import { FIELDS, readField } from './readField';
+
+/** Larger pictures are shrunk to this many pixels. It keeps a 1080p screenshot's text legible. */
+const MOST_PIXELS = 1600 * 900;
+/** Out of 100. Below it, a rough reading is an icon or an ornament. */
+const LEAST_CONFIDENCE = 40;
+const FAINT_SHARE = 0.3;
+
+/** The brightest channel counts too, or a dark blue rarity would vanish. */
+const lightness = (red: number, green: number, blue: number) =>
+  (luma(red, green, blue) + Math.max(red, green, blue)) / 2;
+
+function lineAt({ box, toPicture }: Cutout, text: string): TextLine {
+  const corners = cornersOf(box).map((corner) => project(toPicture, corner));
+  return { text, box: boxAround(corners), corners };
+}
+
+function readRoughly(worker: Tesseract.Worker, light: Plane): Promise<TextLine[]> {
+  const ink = inkOf(light);
+  return Promise.all(
+    findRuns(ink).map(async (run) => {
+      const { text, confidence } = await readCutout(worker, ink, run, PLAIN_LOOK);
+      return lineAt(run, confidence >= LEAST_CONFIDENCE ? text : '');
+    }),
+  );
+}
+
+function readPanel(worker: Tesseract.Worker, light: Plane, toFrame: Perspective, vocabulary: Vocabulary) {
+  const cuts = FIELDS.flatMap((field) => {
+    const cut = cutField(light, toFrame, field.place);
+    return cut ? { ...cut, field } : [];
+  });
+  // An empty card's place shows the scenery behind the panel, which is far fainter than text.
+  const faintest = FAINT_SHARE * Math.max(...cuts.map(({ box }) => box.contrast));
+  return cuts
+    .filter(({ box }) => box.contrast >= faintest)
+    .map(async ({ field, ink, box, toPicture }) => {
+      const read = async (look: Look) =>
+        (await readCutout(worker, ink, { box, toPicture: UNCHANGED }, look)).text;
+      return { box, toPicture, text: await readField(field, vocabulary, read) };
+    });
+}
+
+/** The text of the detail panels in a picture. */
+export async function readLines(
+  worker: Tesseract.Worker,
+  picture: Pixels,
+  language: GameLanguage,
+): Promise<TextLine[]> {
+  const whole = { left: 0, top: 0, width: picture.width, height: picture.height };
+  const shrink = Math.sqrt(MOST_PIXELS / (picture.width * picture.height));
+  const light = planeOf(
+    shrink < 1 ? cropPixels(picture, whole, Math.ceil(picture.width * shrink)) : picture,
+    lightness,
+  );
+
+  const rough = await readRoughly(worker, light);
+  const fields = await Promise.all(
+    findPanels(rough, language).flatMap(({ toFrame }) =>
+      readPanel(worker, light, toFrame, vocabularyOf(wilds, language)),
+    ),
+  );
+  return fields.map(({ box, toPicture, text }) =>
+    lineAt({ box, toPicture: chain(toPicture, intoBox(light, whole)) }, text),
+  );
+}
