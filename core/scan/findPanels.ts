@@ -13,6 +13,7 @@ import {
   TEXT_HEIGHT,
   type Place,
 } from './layout';
+import { UNREADABLE } from './names';
 import { aligning, fitToClues, invert, project, type Clue, type Perspective } from './perspective';
 import type { GameLanguage, Point, TextLine } from './types';
 
@@ -24,6 +25,10 @@ type Match = { span: Span; place: Place };
 
 /** How far from its place a text may seem, in panel units: just under half the way to the next card. */
 const REACH = 19;
+/** A panel seen from the side is narrower than its left side suggests, so misses across count less on the right. */
+const RIGHT_SLACK = 0.35;
+/** A name that starts this far late has lost its beginning: "Guard" may be "Offensive Guard". */
+const LATE_START = 20;
 const MOST_PANELS = 3;
 
 const edgeOf = (span: Span, place: Place): Point => (place.align === 'left' ? span.start : span.end);
@@ -42,7 +47,10 @@ function matchLabels(toPanel: Perspective, labels: Label[]): (Match & { miss: nu
   for (const span of labels) {
     const edge = project(toPanel, edgeOf(span, span.places[0]));
     for (const place of span.places) {
-      const miss = distance(edge, place);
+      const miss = Math.hypot(
+        (edge.x - place.x) * (place.align === 'right' ? RIGHT_SLACK : 1),
+        edge.y - place.y,
+      );
       if (miss < (nearest.get(place)?.miss ?? REACH)) nearest.set(place, { span, place, miss });
     }
   }
@@ -98,7 +106,9 @@ function readFields(toPanel: Perspective, glyphs: Span[]): PanelText {
   const placed = glyphs.map((glyph) => ({ text: glyph.text, at: project(toPanel, middleOf(glyph)) }));
   const textAt = (place: Place) => {
     const field = fieldBox(place);
-    return textOf(placed.filter(({ at }) => isInside(at, field)).sort((a, b) => a.at.x - b.at.x));
+    const inside = placed.filter(({ at }) => isInside(at, field)).sort((a, b) => a.at.x - b.at.x);
+    const startsLate = inside.length > 0 && inside[0].at.x > place.x + LATE_START;
+    return (startsLate ? UNREADABLE : '') + textOf(inside);
   };
   return {
     name: textAt(CHARM_NAME),

@@ -2,8 +2,11 @@
 import type { CharmRarity, ForgedCharm } from '../game/types';
 import type { PanelText } from './findPanels';
 import { CHARM_WORD } from './labels';
-import { possibleItems } from './names';
+import { ONE_DOT_APART, possibleItems, UNREADABLE } from './names';
 import type { Vocabulary } from './vocabulary';
+
+/** How well the frame shows a panel. */
+export type View = { cardsInView: number; isSmall: boolean };
 
 export type CardEvidence = { skillIds: string[]; level: number | null };
 
@@ -32,10 +35,14 @@ export const charmsIn = (text: string, { charms }: Vocabulary) =>
   CHARM_WORD.test(text) ? possibleItems(charms, text.replace(TIER, '$1')) : [];
 
 /** Null for a panel that is not a charm's, shows no skills, or is cut off in a card, where "Guard Up" could read "Guard". */
-export function interpret(text: PanelText, cardsInView: number, vocabulary: Vocabulary): Evidence | null {
+export function interpret(
+  text: PanelText,
+  { cardsInView, isSmall }: View,
+  vocabulary: Vocabulary,
+): Evidence | null {
   if (!CHARM_WORD.test(text.name)) return null;
   const cards = text.cards.map(({ name, level }) => ({
-    skillIds: skillsIn(name, vocabulary),
+    skillIds: skillsIn(isSmall ? name.replace(ONE_DOT_APART, UNREADABLE) : name, vocabulary),
     level: levelIn(level),
   }));
   const count =

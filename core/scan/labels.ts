@@ -32,7 +32,8 @@ const KINDS = [
   { en: 'Rarity ?', ja: 'RARE ?', places: [RARITY] },
   { en: 'Slots', ja: 'スロット', places: [SLOTS_LABEL] },
   { en: 'Equipment Skills', ja: '装備スキル', places: [SKILLS_HEADING] },
-  { en: 'Lv ?', ja: 'Lv ?', places: CARDS.map(({ level }) => level) },
+  // Engines often lose the L of a card's level, and only its right edge matters.
+  { en: 'v ?', ja: 'v ?', places: CARDS.map(({ level }) => level) },
 ];
 
 function occurrences(pattern: string, text: string): number[] {

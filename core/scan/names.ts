@@ -1,5 +1,11 @@
 // Tolerant matching of recognised text against the game's names.
 
+/** Stands for text that is there but could not be read. It survives folding and matches no name. */
+export const UNREADABLE = '?';
+
+/** Water and ice. Their skills roll in the same places, so only a sharp picture tells them apart. */
+export const ONE_DOT_APART = /[水氷]/;
+
 /** Each group's characters are taken for its first, because engines confuse them. */
 const LOOKALIKES =
   '1il|! 0o 氷永 雷電 力カ 口ロ 一ー 工エェ 卜ト 夕タ 二ニ 八ハ 才オォ アァ イィ ツッ ヤャ ユュ ヨョ';

@@ -12,6 +12,8 @@ import { vocabularyOf } from './vocabulary';
 /** In frame pixels to a panel unit. ML Kit wants characters 16 px high, and the game's are 13 units. */
 const COMFORTABLE_SCALE = 1.25;
 
+const isSmall = ({ toFrame }: Panel): boolean => scaleAt(toFrame, SKILLS_HEADING) < COMFORTABLE_SCALE;
+
 function countCardsInView({ width, height }: Frame, { toFrame }: Panel): number {
   const view = { left: 0, top: 0, width, height };
   return CARDS.filter(({ name, level }) =>
@@ -25,7 +27,8 @@ async function readPanel(
   panel: Panel,
   language: GameLanguage,
 ): Promise<PanelReading | null> {
-  const evidence = interpret(panel.text, countCardsInView(frame, panel), vocabularyOf(game, language));
+  const view = { cardsInView: countCardsInView(frame, panel), isSmall: isSmall(panel) };
+  const evidence = interpret(panel.text, view, vocabularyOf(game, language));
   const reading = evidence && settle(game, evidence);
   if (reading?.status !== 'needsSlots') return reading;
   const { rarity, skills, patterns } = reading;
@@ -39,6 +42,6 @@ export async function readFrame(game: Game, frame: Frame, language: GameLanguage
   const readings = await Promise.all(found.map((panel) => readPanel(game, frame, panel, language)));
   return {
     panels: readings.filter((reading) => reading !== null),
-    tooFar: found.some(({ toFrame }) => scaleAt(toFrame, SKILLS_HEADING) < COMFORTABLE_SCALE),
+    tooFar: found.some(isSmall),
   };
 }

@@ -15,6 +15,8 @@ export type Drawing = {
   tilt?: number;
   /** Narrows the panel towards its right, as when seen from the side. 0.15 is a lot. */
   keystone?: number;
+  /** Narrows the whole panel by this share. */
+  squeeze?: number;
   /** Moves the panel right, in panel units, and widens the frame to hold it. */
   shift?: number;
   /** Washes out the slot bar, so that the slots have to be asked for. */
@@ -87,14 +89,14 @@ function patchesOf(charm: CharmSpec, drawing: Drawing): Patch[] {
   ];
 }
 
-function viewOf({ scale = 2.5, tilt = 0, keystone = 0, shift = 0 }: Drawing) {
+function viewOf({ scale = 2.5, tilt = 0, keystone = 0, squeeze = 0, shift = 0 }: Drawing) {
   const [cos, sin] = [Math.cos, Math.sin].map((of) => scale * of((tilt * Math.PI) / 180));
   const middle = { x: VIEW.left + VIEW.width / 2, y: VIEW.top + VIEW.height / 2 };
   const [x, y] = [scale * (shift + VIEW.width / 2), (scale * VIEW.height) / 2];
   const lean = keystone / layout.PANEL_WIDTH;
   const rows = [
-    [cos + x * lean, -sin, x],
-    [sin + y * lean, cos, y],
+    [cos * (1 - squeeze) + x * lean, -sin, x],
+    [sin * (1 - squeeze) + y * lean, cos, y],
     [lean, 0, 1],
   ];
   const toFrame: Perspective = rows.flatMap(([a, b, c]) => [a, b, c - a * middle.x - b * middle.y]);

@@ -6,7 +6,8 @@ import { FIELDS, readField } from './readField';
 const skillField = FIELDS.find(({ place }) => place === CARDS[0].name);
 
 test.each([
-  ['two readings that agree are enough', ['水 耐性', '水耐性', '氷耐性'], '水 耐性'],
+  ['two readings that agree are enough', ['火 耐性', '火耐性', '龍耐性'], '火 耐性'],
+  ['water and ice need every reading to agree', ['水耐性', '水耐性', '水耐性', '氷耐性'], '?'],
   ['readings of two different skills cancel out', ['水耐性', '永耐性'], '?'],
   ['one clear reading stands among vague ones', ['', '逆虹', '逆襲'], '逆襲'],
   ['a vague reading is kept for the roll tables', ['', '母耐性'], '母耐性'],

@@ -9,7 +9,7 @@ import {
   SLOTS_LABEL,
   type Place,
 } from '@/core/scan/layout';
-import { fold } from '@/core/scan/names';
+import { fold, ONE_DOT_APART, UNREADABLE } from '@/core/scan/names';
 import { withoutTier, type Vocabulary } from '@/core/scan/vocabulary';
 import { PLAIN_LOOK, type Look } from './readCutout';
 
@@ -24,7 +24,6 @@ const LOOKS: Look[] = [
   { height: 28, stretch: 1.1, gamma: 0.8 },
   { height: 20, stretch: 1.1, gamma: 1 },
 ];
-const UNREADABLE = '?';
 
 const onlyOf = <Item>(items: Item[]): Item | undefined => (items.length === 1 ? items[0] : undefined);
 
@@ -45,6 +44,7 @@ export const FIELDS: Field[] = [
 /** The Japanese model lacks 嚇 and 渾. No other name has the character beside either. */
 const restoreKanji = (text: string): string => text.replace(/^威 ?./, '威嚇').replace(/^. ?身/, '渾身');
 
+/** Two readings that agree are enough, but water and ice get every look. */
 export async function readField(
   { meaningOf }: Field,
   vocabulary: Vocabulary,
@@ -56,8 +56,9 @@ export async function readField(
   for (const look of LOOKS) {
     const text = restoreKanji(await read(look));
     const meaning = meaningOf(fold(text), vocabulary);
-    if (meaning && definite) return meaning === definite.meaning ? definite.text : UNREADABLE;
-    if (meaning) definite = { text, meaning };
+    if (meaning && definite && meaning !== definite.meaning) return UNREADABLE;
+    if (meaning && definite && !ONE_DOT_APART.test(fold(text))) return definite.text;
+    if (meaning) definite ??= { text, meaning };
     vague ||= text;
   }
   return definite?.text ?? vague;
