@@ -14,9 +14,12 @@ import { warnBeforeUnload } from '@/services/unloadWarning';
 import { useNaturalBreak } from './useNaturalBreak';
 import { useAppDispatch, useAppSelector } from './useStore';
 
+const TIME_TO_DRAW_MS = 32;
+
 /** What the player is doing. The camera runs only while that is scanning. */
 type Step =
   | { name: 'scanning' | 'askingUnfinished' | 'askingRepeats' | 'registered' }
+  | { name: 'registering'; which: 'all' | 'fresh' }
   | { name: 'editing'; candidate: Candidate }
   | { name: 'askingLeave'; action: NavigationAction };
 
@@ -46,11 +49,15 @@ export function useScanFlow() {
     takeBreak();
   }, [step.name, navigation, takeBreak]);
 
-  function finish(which: 'all' | 'fresh') {
-    const registered = dispatch(registerTicked(which));
-    // A second tap finds nothing left to register, and must not undo the first.
-    setStep((now) => ({ name: registered || now.name === 'registered' ? 'registered' : 'scanning' }));
-  }
+  // Saving into thousands of charms takes a moment, so the button shows that it is busy first.
+  useEffect(() => {
+    if (step.name !== 'registering') return;
+    const save = () => setStep({ name: dispatch(registerTicked(step.which)) ? 'registered' : 'scanning' });
+    const timer = setTimeout(save, TIME_TO_DRAW_MS);
+    return () => clearTimeout(timer);
+  }, [step, dispatch]);
+
+  const finish = (which: 'all' | 'fresh') => setStep({ name: 'registering', which });
   const checkRepeats = () => (review.repeats.length > 0 ? setStep({ name: 'askingRepeats' }) : finish('all'));
 
   // The screen still takes taps as it slides away.

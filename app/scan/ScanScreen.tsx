@@ -17,6 +17,7 @@ export function ScanScreen() {
       size="large"
       label={ticked > 0 ? `Register selected (${ticked})` : 'Register selected'}
       disabled={ticked === 0}
+      busy={step.name === 'registering'}
       onPress={flow.register}
     />
   );
