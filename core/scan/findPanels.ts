@@ -119,9 +119,11 @@ function readFields(toPanel: Perspective, glyphs: Span[]): PanelText {
 
 /** Every detail panel, of a charm or not, from left to right. */
 export function findPanels(lines: readonly TextLine[], language: GameLanguage): Panel[] {
-  const glyphsByLine = lines.map(glyphsOf).filter((line) => line.length > 0);
+  const glyphsByLine = lines.map(glyphsOf);
   const glyphs = glyphsByLine.flat();
-  let labels = [...findLabels(glyphs, language), ...glyphsByLine.map(asName)];
+  // A lone character is more often a card's icon than a name.
+  const names = glyphsByLine.filter((line) => line.length > 1).map(asName);
+  let labels = [...findLabels(glyphs, language), ...names];
   const panels: Panel[] = [];
   while (panels.length < MOST_PANELS) {
     const guess = guessPanel(labels);

@@ -42,6 +42,8 @@ export function createTesseractReader(options: Partial<Tesseract.WorkerOptions>)
     async recognize(picture: Pixels, language: GameLanguage): Promise<Frame> {
       const worker = workers.get(language) ?? startWorker(language, options);
       workers.set(language, worker);
+      // The next frame tries again, since a browser may have been offline.
+      worker.catch(() => workers.delete(language));
       return {
         width: picture.width,
         height: picture.height,
