@@ -4,7 +4,7 @@ import { wilds } from '@/core/game/wilds';
 import { ATTACK_CHARM, level } from '@/testing/sampleRecords';
 import { charmRows, choose, fillCharm, levelsOf, openNewCharm, pickSkill, skillField } from './charmSteps';
 import { expect, expectAccessible, openTab, tap, test } from './fixtures';
-import { charmRecord, seedStorage, storedValue } from './storedData';
+import { charmRecord, makeCharms, seedStorage, storedValue } from './storedData';
 
 const GOLDEN_CHARM = {
   rarity: 8,
@@ -135,6 +135,24 @@ test('a swipe deletes a charm, a short one does nothing, and Undo puts it back i
   expect(await storedValue(page, 'charms')).toEqual(TWO_CHARMS);
   await charmRows(page).last().click();
   await expect(page.getByRole('heading', { name: 'Edit charm' })).toBeVisible();
+});
+
+test('a finger scrolls the list up and down, and deletes only sideways', async ({ page, context }) => {
+  await openCharms(page, makeCharms(30));
+  const input = await context.newCDPSession(page);
+  async function slideFinger(across, down) {
+    const touch = (type, touchPoints) => input.send('Input.dispatchTouchEvent', { type, touchPoints });
+    const { x, y } = await charmRows(page).nth(3).boundingBox();
+    const at = (share) => [{ x: x + 250 + across * share, y: y + 10 + down * share }];
+    await touch('touchStart', at(0));
+    for (let step = 1; step <= 20; step++) await touch('touchMove', at(step / 20));
+    await touch('touchEnd', []);
+  }
+  await slideFinger(-220, 5);
+  await expect(page.getByText('29 charms')).toBeVisible();
+  await slideFinger(-20, -300);
+  await expect(page.getByText('29 charms')).not.toBeInViewport();
+  expect(await storedValue(page, 'charms')).toHaveLength(29);
 });
 
 test('a double tap on the bin deletes one charm', async ({ page }) => {

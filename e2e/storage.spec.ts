@@ -113,6 +113,7 @@ test('two windows of the app do not overwrite each other', async ({ page, contex
   const other = await context.newPage();
   await other.goto('/');
   await addCharm(other, ATTACK_CHARM);
+  await page.bringToFront();
   await expect(charmRows(page)).toHaveCount(1);
   await addCharm(page, ATTACK_CHARM);
   await expect(charmRows(other)).toHaveCount(2);

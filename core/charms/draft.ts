@@ -14,7 +14,7 @@ type Picks = (SkillPick | null)[];
 /** Null is a field not yet filled. A later field may be filled while an earlier one is not. */
 export type CharmDraft = { rarity: number | null; picks: Picks; pattern: SlotPattern | null };
 
-export type SkillChoice = { skillId: string; levels: number[] };
+type SkillChoice = { skillId: string; levels: number[] };
 
 const isWhole = (pick: SkillPick | null): pick is SkillLevel => pick !== null && pick.level !== null;
 

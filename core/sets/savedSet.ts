@@ -73,7 +73,7 @@ export function setNameProblem(typed: string): string | null {
   return excess > 0 ? `A name has at most ${MAX_SET_NAME_LENGTH} characters. Remove ${excess}.` : null;
 }
 
-export type CharmStanding = 'registered' | 'edited' | 'deleted';
+type CharmStanding = 'registered' | 'edited' | 'deleted';
 
 /** What became of a set's charm. An identical charm, such as one registered again, serves as well. */
 export function charmStanding(snapshot: OwnedCharm, charms: readonly OwnedCharm[]): CharmStanding {

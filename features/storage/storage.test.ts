@@ -174,7 +174,7 @@ describe('a value that cannot be read', () => {
     store.dispatch(faultsAccepted());
     expect(standingOf(store).status).toBe('failed');
     expect(register(store)).toBe(false);
-    expect(noticeOf(store)).toMatch(/must be loaded first/);
+    expect(noticeOf(store)).toMatch(/could not be loaded/);
 
     storage.failReads = false;
     expect(await store.dispatch(loadCollection('charms'))).toBe(true);
@@ -183,22 +183,23 @@ describe('a value that cannot be read', () => {
     expect(await charmsAfterLaunch(storage)).toHaveLength(4);
   });
 
-  function delayFirstReads(storage, ms) {
+  async function storeWaitingOnSlowReads() {
+    const storage = await storageWithCharms(3);
     const read = storage.getItem;
     let left = COLLECTION_NAMES.length;
     storage.getItem = async (key) => {
       const text = await read(key);
-      if (left-- > 0) await new Promise((go) => setTimeout(go, ms));
+      if (left-- > 0) await new Promise((go) => setTimeout(go, 30_000));
       return text;
     };
-  }
-
-  test('a slow read is told, and the app opens when it answers', async () => {
-    const storage = await storageWithCharms(3);
-    delayFirstReads(storage, 30_000);
     const store = createUnreadStore({ storage });
     store.dispatch(loadStorage());
     await settle(5000);
+    return store;
+  }
+
+  test('a slow read is told, and the app opens when it answers', async () => {
+    const store = await storeWaitingOnSlowReads();
     expect(standingOf(store).status).toBe('slow');
     await settle(30_000);
     expect(selectHasEntered(store.getState())).toBe(true);
@@ -206,11 +207,7 @@ describe('a value that cannot be read', () => {
   });
 
   test('a slow read that answers after a second one does not undo later changes', async () => {
-    const storage = await storageWithCharms(3);
-    delayFirstReads(storage, 30_000);
-    const store = createUnreadStore({ storage });
-    store.dispatch(loadStorage());
-    await settle(5000);
+    const store = await storeWaitingOnSlowReads();
     await store.dispatch(loadCollection('charms'));
     register(store);
     await settle(30_000);

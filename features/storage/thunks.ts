@@ -18,7 +18,7 @@ export const mayStore =
   (dispatch, getState) => {
     const { label, maxBytes } = COLLECTIONS[name];
     if (!selectIsOpen(getState(), name)) {
-      dispatch(noticeShown(`Not saved: your ${label} must be loaded first. That tab shows how.`));
+      dispatch(noticeShown(`Not saved: your ${label} could not be loaded. Restart the app to try again.`));
       return false;
     }
     if (byteLength(textOf(getState(), name, next)) > maxBytes) {
