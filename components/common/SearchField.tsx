@@ -22,6 +22,8 @@ export function SearchField({ label, value, onChange }: Props) {
       autoCapitalize="none"
       icon={() => <Icon name="search-outline" size={20} />}
       searchAccessibilityLabel={`${label} field`}
+      // Never shown, but the default would fetch a second icon font.
+      clearIcon={() => null}
       right={() =>
         value !== '' && <IconAction icon="close-circle" label="Clear search" onPress={() => onChange('')} />
       }
