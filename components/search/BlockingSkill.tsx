@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { skillLabel, skillName } from '@/core/game/skills';
+import { levelIn, skillLabel, skillName } from '@/core/game/skills';
 import type { SkillLevel } from '@/core/game/types';
 import { wilds } from '@/core/game/wilds';
-import { levelIn } from '@/core/sets/queryEdits';
 import { selectQuery } from '@/features/search/slice';
 import { useAppSelector } from '@/hooks/useStore';
 import { palette, radius, space } from '@/theme/tokens';

@@ -2,7 +2,7 @@ import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import type { Skill, SkillCategory, SkillLevel } from '@/core/game/types';
 import { wilds } from '@/core/game/wilds';
-import { levelIn } from '@/core/sets/queryEdits';
+import { levelIn } from '@/core/game/skills';
 import { CATEGORY_TITLES, SKILL_CATEGORIES, skillFinder } from '@/core/sets/skillCatalog';
 import { palette, space } from '@/theme/tokens';
 import { EmptyState } from '../common/EmptyState';

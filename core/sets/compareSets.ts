@@ -1,11 +1,10 @@
 import type { Game } from '../game/indexGame';
-import { skillLabel } from '../game/skills';
+import { levelIn, skillLabel } from '../game/skills';
 import { ARMOR_PARTS, ELEMENTS, type SlotPattern } from '../game/types';
 import { sum } from '../lists';
 import type { ArmorSet } from './armorSet';
 import { ELEMENT_LABELS } from './gearLabels';
 import type { SearchQuery } from './query';
-import { levelIn } from './queryEdits';
 import { decorationCountLabel, pieceName, resistances, wornCharmName } from './setLayout';
 import { activeSkills } from './setSkills';
 

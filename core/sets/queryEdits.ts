@@ -1,10 +1,8 @@
 import type { Game } from '../game/indexGame';
+import { levelIn } from '../game/skills';
 import type { SkillLevel } from '../game/types';
 import { chosenOption, offeredOptions, withOption } from './customWeapon';
 import type { SearchQuery } from './query';
-
-export const levelIn = (skills: readonly SkillLevel[], skillId: string): number =>
-  skills.find((skill) => skill.skillId === skillId)?.level ?? 0;
 
 /** A skill keeps its place when its level changes. Level 0 removes it. */
 export function withSkillLevel(skills: readonly SkillLevel[], change: SkillLevel): SkillLevel[] {

@@ -1,8 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { skillName } from '@/core/game/skills';
+import { levelIn, skillName } from '@/core/game/skills';
 import type { SkillLevel } from '@/core/game/types';
 import { wilds } from '@/core/game/wilds';
-import { levelIn } from '@/core/sets/queryEdits';
 import { sacrifices } from '@/core/sets/queryHints';
 import { pieceName } from '@/core/sets/setLayout';
 import { findSets } from '@/core/solver/findSets';
