@@ -33,6 +33,7 @@ const MOST_PANELS = 3;
 
 const edgeOf = (span: Span, place: Place): Point => (place.align === 'left' ? span.start : span.end);
 const middleOf = ({ start, end }: Span): Point => between(start, end);
+const isInColumn = ({ x }: Point): boolean => x >= 0 && x <= PANEL_WIDTH;
 
 /** Whether a text would be about level, and about as high as the game's, on this panel. */
 function looksRight(toPanel: Perspective, { start, end, height }: Span): boolean {
@@ -45,43 +46,38 @@ function looksRight(toPanel: Perspective, { start, end, height }: Span): boolean
 function matchLabels(toPanel: Perspective, labels: Label[]): (Match & { miss: number })[] {
   const nearest = new Map<Place, Match & { miss: number }>();
   for (const span of labels) {
-    const edge = project(toPanel, edgeOf(span, span.places[0]));
+    // A label's places are one above another.
+    const first = span.places[0];
+    const edge = project(toPanel, edgeOf(span, first));
+    const across = (edge.x - first.x) * (first.align === 'right' ? RIGHT_SLACK : 1);
+    if (across > REACH || across < -REACH) continue;
     for (const place of span.places) {
-      const miss = Math.hypot(
-        (edge.x - place.x) * (place.align === 'right' ? RIGHT_SLACK : 1),
-        edge.y - place.y,
-      );
+      const miss = Math.hypot(across, edge.y - place.y);
       if (miss < (nearest.get(place)?.miss ?? REACH)) nearest.set(place, { span, place, miss });
     }
   }
   return [...nearest.values()];
 }
 
-/** Any two labels with one place each fix a position, size and turn. The pair that explains the most wins. */
-function guessPanel(labels: Label[]): Perspective | undefined {
-  const fixed = labels
-    .filter(({ places }) => places.length === 1)
-    .map((span) => ({ span, place: span.places[0] }));
+/** Any two labels with one place each fix a position, size and turn. The pair that explains the most comes first. */
+function guessPanels(labels: Label[]): { pair: Label[]; toPanel: Perspective }[] {
+  const fixed = labels.filter(({ places }) => places.length === 1);
   return fixed
     .flatMap((a, at) =>
       fixed
         .slice(0, at)
-        .filter((b) => b.place !== a.place)
+        .filter((b) => b.places[0] !== a.places[0])
         .map((b) => [a, b]),
     )
-    .map((pair) => ({
-      pair,
-      toPanel: aligning(
-        pair.map(({ span, place }) => edgeOf(span, place)),
-        pair.map(({ place }) => place),
-      ),
-    }))
-    .filter(({ pair, toPanel }) => pair.every(({ span }) => looksRight(toPanel, span)))
-    .map((guess) => ({
-      ...guess,
-      score: sum(matchLabels(guess.toPanel, labels).map(({ miss }) => REACH - miss)),
-    }))
-    .sort((a, b) => b.score - a.score)[0]?.toPanel;
+    .flatMap((pair) => {
+      const toPanel = aligning(
+        pair.map((label) => edgeOf(label, label.places[0])),
+        pair.map(({ places }) => places[0]),
+      );
+      if (!pair.every((label) => looksRight(toPanel, label))) return [];
+      return { pair, toPanel, score: sum(matchLabels(toPanel, labels).map(({ miss }) => REACH - miss)) };
+    })
+    .sort((a, b) => b.score - a.score);
 }
 
 const cluesFrom = ({ span, place }: Match): Clue[] => [
@@ -103,7 +99,9 @@ function fitPanel(guess: Perspective, labels: Label[]): Perspective {
 }
 
 function readFields(toPanel: Perspective, glyphs: Span[]): PanelText {
-  const placed = glyphs.map((glyph) => ({ text: glyph.text, at: project(toPanel, middleOf(glyph)) }));
+  const placed = glyphs
+    .map((glyph) => ({ text: glyph.text, at: project(toPanel, middleOf(glyph)) }))
+    .filter(({ at }) => isInColumn(at));
   const textAt = (place: Place) => {
     const field = fieldBox(place);
     const inside = placed.filter(({ at }) => isInside(at, field)).sort((a, b) => a.at.x - b.at.x);
@@ -124,16 +122,14 @@ export function findPanels(lines: readonly TextLine[], language: GameLanguage): 
   // A lone character is more often a card's icon than a name.
   const names = glyphsByLine.filter((line) => line.length > 1).map(asName);
   let labels = [...findLabels(glyphs, language), ...names];
+  const guesses = guessPanels(labels);
   const panels: Panel[] = [];
   while (panels.length < MOST_PANELS) {
-    const guess = guessPanel(labels);
+    const guess = guesses.find(({ pair }) => pair.every((label) => labels.includes(label)));
     if (!guess) break;
-    const toPanel = fitPanel(guess, labels);
+    const toPanel = fitPanel(guess.toPanel, labels);
     panels.push({ text: readFields(toPanel, glyphs), toFrame: invert(toPanel) });
-    labels = labels.filter((label) => {
-      const { x } = project(toPanel, middleOf(label));
-      return x < 0 || x > PANEL_WIDTH;
-    });
+    labels = labels.filter((label) => !isInColumn(project(toPanel, middleOf(label))));
   }
   return panels.sort((a, b) => project(a.toFrame, CHARM_NAME).x - project(b.toFrame, CHARM_NAME).x);
 }

@@ -17,32 +17,58 @@ const LEAST_LEAD = 0.1;
 /** A coarse fit this poor is not worth refining. */
 const HOPELESS = 0.4;
 
-/** Shades with a mean of 0 and a length of 1, and where each lies in the strip from the drawing's top left. */
-type Template = { offsets: number[]; shades: number[] };
+/** Shades with a mean of 0, their length as a vector, and where each lies in the strip from the drawing's top left. */
+type Template = { offsets: number[]; shades: number[]; length: number };
 
 /** The badges are left out, this cell's and its neighbour's: they are alike on all levels and outshine the rest. */
 const isBadge = (x: number, y: number) => (x < 0 || x >= BADGE.left - 1) && y <= BADGE.top + BADGE.height;
 
-function templateOf(drawing: string[], step: number): Template {
-  const shade = (x: number, y: number) => ICON_SHADES[drawing[y]?.[x] ?? ' '];
+/** The part of a drawing that is compared: every other pixel, as on a chessboard, of every `step`th row. */
+function offsetsAt(step: number): number[] {
   const offsets: number[] = [];
-  const blurred: number[] = [];
   for (let y = step - 1; y < ICON_HEIGHT; y += step) {
-    for (let x = -2; x < ICON_WIDTH + 2; x += step) {
-      if (isBadge(x, y)) continue;
-      offsets.push(y * SLOT_STRIP.width + x);
-      blurred.push(2 * shade(x, y) + shade(x - 1, y) + shade(x + 1, y) + shade(x, y - 1) + shade(x, y + 1));
-    }
+    for (let x = -1 - (y % 2); x < ICON_WIDTH + 2; x += 2)
+      if (!isBadge(x, y)) offsets.push(y * SLOT_STRIP.width + x);
   }
-  const mean = sum(blurred) / blurred.length;
-  const length = Math.sqrt(sum(blurred.map((value) => (value - mean) ** 2)));
-  return { offsets, shades: blurred.map((value) => (value - mean) / length) };
+  return offsets;
 }
 
-let templates: { coarse: Template; fine: Template }[] | undefined;
+/** Where a drawing goes on an empty strip, clear of the edges. */
+const DRAWN_AT = 4 * SLOT_STRIP.width + 4;
+
+/** An empty strip with the drawing on it. The bar's own shade is 0. */
+function stripWith(drawing: string[]): Int16Array {
+  const strip = new Int16Array(SLOT_STRIP.width * SLOT_STRIP.height);
+  drawing.forEach((row, y) => {
+    const start = DRAWN_AT + y * SLOT_STRIP.width;
+    for (let x = 0; x < ICON_WIDTH; x++) strip[start + x] = ICON_SHADES[row[x]] - ICON_SHADES[' '];
+  });
+  return strip;
+}
+
+function templateOf(drawn: Int16Array, offsets: number[]): Template {
+  const { width } = SLOT_STRIP;
+  const blurred = offsets.map((offset) => {
+    const at = DRAWN_AT + offset;
+    return 2 * drawn[at] + drawn[at - 1] + drawn[at + 1] + drawn[at - width] + drawn[at + width];
+  });
+  const mean = sum(blurred) / blurred.length;
+  const centred = blurred.map((value) => value - mean);
+  return { offsets, shades: centred, length: Math.hypot(...centred) };
+}
+
+function drawTemplates() {
+  const [coarse, fine] = [2, 1].map(offsetsAt);
+  return SLOT_ICONS.map(stripWith).map((drawn) => ({
+    coarse: templateOf(drawn, coarse),
+    fine: templateOf(drawn, fine),
+  }));
+}
+
+let templates: ReturnType<typeof drawTemplates> | undefined;
 
 /** Normalised cross-correlation, from -1 to 1. */
-function likeness({ values }: Plane, { offsets, shades }: Template, origin: number): number {
+function likeness({ values }: Plane, { offsets, shades, length }: Template, origin: number): number {
   const count = offsets.length;
   let total = 0;
   let squares = 0;
@@ -53,7 +79,7 @@ function likeness({ values }: Plane, { offsets, shades }: Template, origin: numb
     squares += value * value;
     product += value * shades[at];
   }
-  return product / Math.sqrt(squares - (total * total) / count + count);
+  return product / length / Math.sqrt(squares - (total * total) / count + count);
 }
 
 function bestFit(strip: Plane, template: Template, around: number, reach: Point, step: number) {
@@ -70,10 +96,7 @@ function bestFit(strip: Plane, template: Template, around: number, reach: Point,
 
 /** Each drawing's best fit near a place in the strip, the likeliest first. */
 function fitDrawings(strip: Plane, around: number, reach: Point) {
-  templates ??= SLOT_ICONS.map((drawing) => ({
-    coarse: templateOf(drawing, 2),
-    fine: templateOf(drawing, 1),
-  }));
+  templates ??= drawTemplates();
   return templates
     .map(({ coarse, fine }, level) => {
       const rough = bestFit(strip, coarse, around, reach, 2);

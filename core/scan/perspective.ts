@@ -71,22 +71,25 @@ function solve(rows: number[][]): number[] {
   return rows.map((row, at) => row[rows.length] / row[at]);
 }
 
+/** The normal equations before any clue: each term stays as it is. */
+const WITHOUT_CLUES = LEEWAY.map((leeway, at) =>
+  [...LEEWAY.map((_, column) => (column === at ? 1 : 0)), UNCHANGED[at]].map((term) => term / leeway ** 2),
+);
+
+/** The terms that a clue on each axis bears on, then the right-hand side. */
+const COLUMNS = { x: [0, 1, 2, 6, 7, 8], y: [3, 4, 5, 6, 7, 8] };
+
 function leastSquares(clues: readonly Clue[]): Perspective {
-  const rows = LEEWAY.map((leeway, at) =>
-    [...LEEWAY.map((_, column) => (column === at ? 1 : 0)), UNCHANGED[at]].map((term) => term / leeway ** 2),
-  );
-  for (const { seen, axis, value, weight } of clues) {
-    const { x, y } = seen;
-    const terms =
-      axis === 'x'
-        ? [x, y, 1, 0, 0, 0, -value * x, -value * y, value]
-        : [0, 0, 0, x, y, 1, -value * x, -value * y, value];
-    for (let at = 0; at < rows.length; at++) {
-      const row = rows[at];
+  const rows = WITHOUT_CLUES.map((row) => row.slice());
+  clues.forEach(({ seen: { x, y }, axis, value, weight }) => {
+    const columns = COLUMNS[axis];
+    const terms = [x, y, 1, -value * x, -value * y, value];
+    for (let at = 0; at < 5; at++) {
+      const row = rows[columns[at]];
       const factor = weight * terms[at];
-      if (factor) for (let column = 0; column < terms.length; column++) row[column] += factor * terms[column];
+      for (let other = 0; other < 6; other++) row[columns[other]] += factor * terms[other];
     }
-  }
+  });
   return [...solve(rows), 1];
 }
 

@@ -9,6 +9,8 @@ import type { Frame } from './types';
 
 /** In frame pixels to a panel unit. Any smaller, and an icon's rims blur away. */
 const LEAST_SCALE = 0.75;
+/** No more pixels to a unit than the icons need: a phone decodes them in JavaScript. */
+const CROP_SCALE = 0.85;
 
 /** The slot bar, upright, at one pixel to a panel unit. Null if it is too small or out of view. */
 async function readStrip(frame: Frame, toFrame: Perspective): Promise<Plane | null> {
@@ -23,8 +25,7 @@ async function readStrip(frame: Frame, toFrame: Perspective): Promise<Plane | nu
   if (!(scale >= LEAST_SCALE && Math.min(region.width, region.height) > (scale * SLOT_STRIP.height) / 2))
     return null;
 
-  // No more pixels than the strip needs: a phone decodes them in JavaScript.
-  const crop = await frame.readPixels(region, Math.round(region.width / scale));
+  const crop = await frame.readPixels(region, Math.round((region.width * CROP_SCALE) / scale));
   const toCrop = chain(intoBox(SLOT_STRIP, SLOT_STRIP), toFrame, invert(intoBox(crop, region)));
   return warp(planeOf(crop, luma), toCrop, SLOT_STRIP);
 }

@@ -88,10 +88,10 @@ export function settle(
   if (readings.length !== 1 || lacksSkill(readings[0])) return flag(reasonToDoubt(game, names, cards));
 
   // One digit is too little to choose a skill by, or to rule out a hidden card: the reading must stand without it.
-  const withoutDigits = cards.map((card) =>
-    mayHideCard || card.skillIds.length > 1 ? { ...card, level: null } : card,
-  );
-  const rivals = readings[0].status === 'valid' ? readings : readingsOf(game, names, withoutDigits);
+  const isDoubted = (card: CardEvidence) => mayHideCard || card.skillIds.length > 1;
+  if (readings[0].status === 'valid' || !cards.some(isDoubted)) return readings[0];
+  const withoutDigits = cards.map((card) => (isDoubted(card) ? { ...card, level: null } : card));
+  const rivals = readingsOf(game, names, withoutDigits);
   if (rivals.length === 1) return readings[0];
   return flag(
     mayHideCard && rivals.some(lacksSkill)
