@@ -7,6 +7,8 @@ import { noneOf, type Finding } from './finding';
 
 const OWN_TEST_FILE = /[sS]tand(In|-in)|browserSwitch|\.web\.|\.test\.|^\/?(testing|e2e|scripts)\//;
 const BANNED_PACKAGE = /tesseract|fast-check|@testing-library/;
+/** What metro.config.js leaves out. */
+const DEAD_WEIGHT = /MaterialCommunityIcons\.(ttf|json)|zod\/v4\/locales\/(?!en\.)/;
 const BANNED_TEXTS = ['no money is charged', 'stand-in', 'tesseract.js'];
 
 const metadataSchema = z.object({ fileMetadata: z.record(z.string(), z.object({ bundle: z.string() })) });
@@ -28,6 +30,10 @@ function checkBundle(platform: string, file: string): Finding[] {
     noneOf(
       `${platform} bundle has none of their texts`,
       BANNED_TEXTS.filter((text) => bundle.includes(text)),
+    ),
+    noneOf(
+      `${platform} bundle has no second icon font or unused language`,
+      sources.filter((source) => DEAD_WEIGHT.test(source)),
     ),
   ];
 }
