@@ -43,6 +43,8 @@ const config: ExpoConfig = {
     ],
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/icons/splash.png' },
+  // Set only by scripts/build-web.ts, because it would move a phone bundle's assets too.
+  experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
     [
       'expo-camera',

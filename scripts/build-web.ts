@@ -29,5 +29,6 @@ function addRecognitionEngine(folder: string): void {
   }
 }
 
-runExpo(`export --platform web --output-dir ${OUTPUT}`);
+// Addresses relative to the page let a server hold the app in any folder.
+runExpo(`export --platform web --output-dir ${OUTPUT}`, { WEB_BASE_URL: '.' });
 addRecognitionEngine(path.join(OUTPUT, ENGINE_FOLDER));
