@@ -3,6 +3,7 @@ import type { CharmSource } from '@/core/charms/records';
 import { specOf, type CharmSpec } from '@/core/charms/traits';
 import { wilds } from '@/core/game/wilds';
 import type { AppThunk } from '@/store';
+import { deleteWithUndo } from '../deleteWithUndo';
 import { noticeShown } from '../notices';
 import { withRecord } from '../recordLists';
 import { mayStore } from '../storage/thunks';
@@ -55,12 +56,9 @@ export const editCharm =
     return true;
   };
 
-export const deleteCharm =
-  (id: string): AppThunk =>
-  (dispatch, getState) => {
-    const charms = selectCharms(getState());
-    const at = charms.findIndex((charm) => charm.id === id);
-    if (at < 0) return;
-    dispatch(charmDeleted(id));
-    dispatch(noticeShown('Charm deleted.', charmSaved({ record: charms[at], at })));
-  };
+export const deleteCharm = deleteWithUndo({
+  select: selectCharms,
+  deleted: charmDeleted,
+  putBack: charmSaved,
+  message: 'Charm deleted.',
+});

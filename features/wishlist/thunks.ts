@@ -6,6 +6,7 @@ import { nameFromSkills } from '@/core/sets/savedSet';
 import type { Suggestion } from '@/core/solver/types';
 import type { AppThunk } from '@/store';
 import { selectCharms } from '../charms/slice';
+import { deleteWithUndo } from '../deleteWithUndo';
 import { noticeShown } from '../notices';
 import { selectQuery } from '../search/slice';
 import { mayStore } from '../storage/thunks';
@@ -48,12 +49,9 @@ export const catchUpWishlist = (): AppThunk => (dispatch, getState) => {
   if (ticks.length > 0) dispatch(wishesObtained(ticks));
 };
 
-export const deleteWish =
-  (id: string): AppThunk =>
-  (dispatch, getState) => {
-    const wishes = selectWishlist(getState());
-    const at = wishes.findIndex((wish) => wish.id === id);
-    if (at < 0) return;
-    dispatch(wishDeleted(id));
-    dispatch(noticeShown('Removed from your Wishlist.', wishAdded({ record: wishes[at], at })));
-  };
+export const deleteWish = deleteWithUndo({
+  select: selectWishlist,
+  deleted: wishDeleted,
+  putBack: wishAdded,
+  message: 'Removed from your Wishlist.',
+});
