@@ -26,6 +26,8 @@ function checkBundle(platform: string, file: string): Finding[] {
       sources.some((source) => source.endsWith('billing/storeBilling.ts')) &&
         bundle.includes('try again online'),
     ],
+    // babel.config.js drops it from the web bundle alone. Without it a phone crashes at the first animation.
+    [`${platform} bundle holds its worklets' source`, bundle.includes('=this.__closure;')],
     noneOf(`${platform} bundle has no stand-in, test or tesseract file`, sources.filter(isBanned)),
     noneOf(
       `${platform} bundle has none of their texts`,
