@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { grounds } from '@/theme/sharedStyles';
 import { palette, radius, space } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -13,11 +14,11 @@ const LOOKS = {
 } as const;
 const DISABLED_LOOK = { ground: 'hairline', ink: 'inkMuted' } as const;
 
-const SIZES = {
+const SIZES = StyleSheet.create({
   small: { minHeight: 36, paddingHorizontal: space.md },
   medium: { minHeight: 48, paddingHorizontal: space.md },
   large: { minHeight: 56, paddingHorizontal: space.lg },
-};
+});
 
 type Props = {
   label: string;
@@ -47,7 +48,7 @@ export function ActionButton(props: Props) {
   const { ground, ink } = disabled ? DISABLED_LOOK : LOOKS[look];
   return (
     <Touchable aria-label={spokenLabel ?? label} disabled={disabled || busy} onPress={onPress} style={style}>
-      <View style={[styles.face, SIZES[size], { backgroundColor: palette[ground] }]}>
+      <View style={[styles.face, SIZES[size], grounds[ground]]}>
         {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
         {icon && !busy && <Icon name={icon} size={size === 'small' ? 16 : 20} color={palette[ink]} />}
         <Words variant={size === 'small' ? 'strong' : 'subheading'} color={ink} style={styles.label}>

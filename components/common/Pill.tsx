@@ -1,8 +1,9 @@
 import { StyleSheet, Text } from 'react-native';
-import { radius, space, textStyles, tones, type Tone } from '@/theme/tokens';
+import { toneStyles } from '@/theme/sharedStyles';
+import { radius, space, textStyles, type Tone } from '@/theme/tokens';
 
 export function Pill({ label, tone = 'accent' }: { label: string; tone?: Tone }) {
-  return <Text style={[styles.pill, tones[tone]]}>{label}</Text>;
+  return <Text style={[styles.pill, toneStyles[tone]]}>{label}</Text>;
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,10 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space } from '@/theme/tokens';
+import { gaps } from '@/theme/sharedStyles';
 
-type Props = ViewProps & { wrap?: boolean; gap?: keyof typeof space };
+type Props = ViewProps & { wrap?: boolean; gap?: keyof typeof gaps };
 
 export function Row({ wrap, gap = 'sm', style, ...props }: Props) {
-  return <View {...props} style={[styles.row, wrap && styles.wrap, { gap: space[gap] }, style]} />;
+  return <View {...props} style={[styles.row, wrap && styles.wrap, gaps[gap], style]} />;
 }
 
 const styles = StyleSheet.create({

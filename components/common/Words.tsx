@@ -1,8 +1,8 @@
 import { Text, type TextProps } from 'react-native';
-import { palette, textStyles } from '@/theme/tokens';
+import { inks, typeStyles } from '@/theme/sharedStyles';
 
-type Props = TextProps & { variant?: keyof typeof textStyles; color?: keyof typeof palette };
+type Props = TextProps & { variant?: keyof typeof typeStyles; color?: keyof typeof inks };
 
 export function Words({ variant = 'body', color = 'ink', style, ...props }: Props) {
-  return <Text {...props} style={[textStyles[variant], { color: palette[color] }, style]} />;
+  return <Text {...props} style={[typeStyles[variant], inks[color], style]} />;
 }

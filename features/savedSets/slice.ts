@@ -1,4 +1,4 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { ArmorSet } from '@/core/sets/armorSet';
 import type { SearchQuery } from '@/core/sets/query';
 import { hasSameGear, type SavedSet } from '@/core/sets/savedSet';
@@ -16,10 +16,14 @@ export const savedSetsSlice = createSlice({
   selectors: {
     selectSavedSets: (state) => state,
     selectSavedSet: (state, id: string) => state.find((saved) => saved.id === id),
-    selectIsSetSaved: (state, set: ArmorSet, query: SearchQuery) =>
-      state.some((saved) => hasSameGear(saved, set, query)),
   },
 });
 
 export const { savedSetsRestored, setSaved, setDeleted } = savedSetsSlice.actions;
-export const { selectSavedSets, selectSavedSet, selectIsSetSaved } = savedSetsSlice.selectors;
+export const { selectSavedSets, selectSavedSet } = savedSetsSlice.selectors;
+
+/** Remembered, since each result card asks again after every action. */
+export const selectIsSetSaved = createSelector(
+  [selectSavedSets, (_, set: ArmorSet) => set, (_, __, query: SearchQuery) => query],
+  (savedSets, set, query) => savedSets.some((saved) => hasSameGear(saved, set, query)),
+);
