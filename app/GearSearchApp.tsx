@@ -8,6 +8,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { NoticeTimer } from '@/components/common/NoticeTimer';
 import { deviceServices } from '@/services';
 import { createStore } from '@/store';
 import { bundledFonts } from '@/theme/fonts';
@@ -36,6 +37,7 @@ export function GearSearchApp() {
               <StorageGate>
                 <AdLayer>{(fontsLoaded || fontError) && <RootStack />}</AdLayer>
               </StorageGate>
+              <NoticeTimer />
             </PaperProvider>
           </NavigationContainer>
         </Provider>

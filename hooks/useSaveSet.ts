@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import type { ArmorSet } from '@/core/sets/armorSet';
 import type { SearchQuery } from '@/core/sets/query';
 import { saveWithinLimit } from '@/features/entitlement/saving';
+import { noticeDismissed } from '@/features/notices';
 import { useOpenHideAds } from './useOpenHideAds';
 import { useAppDispatch } from './useStore';
 
@@ -11,7 +12,10 @@ export function useSaveSet(): (set: ArmorSet, query: SearchQuery) => void {
   const openHideAds = useOpenHideAds();
   return useCallback(
     (set, query) => {
-      if (!dispatch(saveWithinLimit(set, query))) openHideAds();
+      if (dispatch(saveWithinLimit(set, query))) return;
+      // The last set's "Saved" would seem to be about this one.
+      dispatch(noticeDismissed());
+      openHideAds();
     },
     [dispatch, openHideAds],
   );

@@ -1,24 +1,20 @@
-import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { noticeDismissed, selectNotice } from '@/features/notices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { TOUCH_TARGET } from '@/theme/tokens';
 
-const SHOWN_MS = 5000;
-
 export function NoticeBar() {
   const notice = useAppSelector(selectNotice);
   const dispatch = useAppDispatch();
-  const dismiss = useCallback(() => dispatch(noticeDismissed()), [dispatch]);
   if (!notice) return null;
   const { id, message, undo } = notice;
   return (
     <Snackbar
       key={id}
       visible
-      duration={SHOWN_MS}
-      onDismiss={dismiss}
+      duration={Infinity}
+      onDismiss={() => dispatch(noticeDismissed())}
       action={undo && { label: 'Undo', onPress: () => dispatch(undo), contentStyle: styles.undo }}
       wrapperStyle={styles.aboveFooter}
     >
