@@ -6,6 +6,7 @@ import { space } from '@/theme/tokens';
 import { Pill } from '../common/Pill';
 import { Row } from '../common/Row';
 import { Words } from '../common/Words';
+import { SkillLine } from './SkillLine';
 import { SlotGlyphs } from './SlotGlyphs';
 
 type Props = {
@@ -21,7 +22,7 @@ export function CharmSummary({ charm, freePositions = 0 }: Props) {
   ];
   return (
     <View style={styles.summary}>
-      <Words variant="strong">{skills.join(' · ')}</Words>
+      <SkillLine variant="strong" labels={skills} />
       <Row wrap>
         <Pill tone="neutral" label={`Rarity ${charm.rarity}`} />
         <Words variant="caption" color="inkMuted">

@@ -1,11 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { describeSlots } from '@/core/game/slots';
 import type { SlotPattern } from '@/core/game/types';
-import { palette, radius, textStyles, tones } from '@/theme/tokens';
 import { Words } from '../common/Words';
+import { SlotGlyph } from './SlotGlyph';
 
-/** One glyph a slot, with its level inside. Weapon slots are amber squares and armor slots blue circles. */
 export const SlotGlyphs = memo(function SlotGlyphs({ slots = [], weaponSlots = [] }: Partial<SlotPattern>) {
   if (slots.length + weaponSlots.length === 0) {
     return (
@@ -15,11 +14,7 @@ export const SlotGlyphs = memo(function SlotGlyphs({ slots = [], weaponSlots = [
     );
   }
   const draw = (levels: number[], kind: 'weapon' | 'armor') =>
-    levels.map((level, at) => (
-      <Text key={kind + at} allowFontScaling={false} style={[styles.glyph, glyphShapes[kind]]}>
-        {level}
-      </Text>
-    ));
+    levels.map((level, at) => <SlotGlyph key={kind + at} kind={kind} level={level} />);
   return (
     <View
       accessible
@@ -35,18 +30,4 @@ export const SlotGlyphs = memo(function SlotGlyphs({ slots = [], weaponSlots = [
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 3 },
-  glyph: {
-    ...textStyles.label,
-    width: 20,
-    height: 20,
-    lineHeight: 17,
-    textAlign: 'center',
-    borderWidth: 1.5,
-    overflow: 'hidden',
-  },
-});
-
-export const glyphShapes = StyleSheet.create({
-  weapon: { ...tones.caution, borderColor: palette.caution, borderRadius: 3 },
-  armor: { ...tones.accent, borderColor: palette.accent, borderRadius: radius.round },
 });

@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
 import { space } from '@/theme/tokens';
 import { Row } from '../common/Row';
 import { Words } from '../common/Words';
-import { glyphShapes } from './SlotGlyphs';
+import { SlotGlyph } from './SlotGlyph';
 
 /** For the eye only: each glyph already tells a screen reader its kind. */
 export function SlotLegend() {
@@ -10,7 +9,7 @@ export function SlotLegend() {
     <Row aria-hidden wrap gap="md">
       {(['weapon', 'armor'] as const).map((kind) => (
         <Row key={kind} gap="xs">
-          <View style={[styles.swatch, glyphShapes[kind]]} />
+          <SlotGlyph kind={kind} size={space.md} />
           <Words variant="caption" color="inkMuted">
             {kind} slot
           </Words>
@@ -19,5 +18,3 @@ export function SlotLegend() {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ swatch: { width: space.md, height: space.md, borderWidth: 1.5 } });

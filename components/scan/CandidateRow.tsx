@@ -14,8 +14,8 @@ import { Panel } from '../common/Panel';
 import { Pill } from '../common/Pill';
 import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
-import { Words } from '../common/Words';
 import { CharmSummary } from '../gear/CharmSummary';
+import { SkillLine } from '../gear/SkillLine';
 import { SlotQuestion } from './SlotQuestion';
 
 const TWIN_NOTE = 'Another row has these skills with other slots. Tick each one that you own.';
@@ -48,7 +48,7 @@ export const CandidateRow = memo(function CandidateRow({ candidate, ticked, hasT
             <Icon name="alert-circle" size={26} color={palette.caution} />
           )}
           <View style={styles.text}>
-            {charm ? <CharmSummary charm={charm} /> : <Words variant="strong">{names.join(' · ')}</Words>}
+            {charm ? <CharmSummary charm={charm} /> : <SkillLine variant="strong" labels={names} />}
             {!charm && <Pill tone="neutral" label={rarityLabel} />}
           </View>
         </Touchable>

@@ -5,6 +5,9 @@ import { palette, radius, space } from '@/theme/tokens';
 import { Words } from '../common/Words';
 import { SlotGlyphs } from '../gear/SlotGlyphs';
 
+/** In a narrow column, a lone γ or level would wrap to a line of its own. */
+const SPACE_BEFORE_SUFFIX = / (?=\S$)/gm;
+
 type Props = ComparedCell & {
   rank: number;
   /** Whether the sets differ in this row. */ differs: boolean;
@@ -22,7 +25,7 @@ export function CompareCell({ rank, text, better, slots, differs, large }: Props
       style={[styles.cell, better && styles.better]}
     >
       <Words variant={large ? 'heading' : variant} color={better ? 'good' : 'ink'}>
-        {text ?? '–'}
+        {text?.replace(SPACE_BEFORE_SUFFIX, '\u00a0') ?? '–'}
         {better && '\u00a0▲'}
       </Words>
       {slots && <SlotGlyphs {...slots} />}
