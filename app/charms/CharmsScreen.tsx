@@ -14,7 +14,7 @@ import type { RegisteredCharm } from '@/core/charms/records';
 import { deleteCharm } from '@/features/charms/thunks';
 import { selectIsOpen } from '@/features/storage/slice';
 import { useCharmFilter } from '@/hooks/useCharmFilter';
-import { useDeleteOnce } from '@/hooks/useDeleteOnce';
+import { useSingleTap } from '@/hooks/useSingleTap';
 import { useAppSelector } from '@/hooks/useStore';
 
 const NO_CHARMS = (
@@ -38,7 +38,7 @@ export function CharmsScreen() {
     (charmId: string) => navigation.navigate('CharmEditor', { charmId }),
     [navigation],
   );
-  const remove = useDeleteOnce(deleteCharm);
+  const remove = useSingleTap(deleteCharm);
   const hasCharms = charms.length > 0;
 
   const scrollToTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -105,4 +105,4 @@ export function CharmsScreen() {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 136 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: 136 } });

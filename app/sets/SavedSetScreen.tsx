@@ -83,4 +83,4 @@ export function SavedSetScreen({ route }: NativeStackScreenProps<StackRoutes, 'S
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 136 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: 136 } });

@@ -6,13 +6,13 @@ import { CollectionList } from '@/components/storage/CollectionList';
 import { WishCard } from '@/components/wishlist/WishCard';
 import { selectWishesHuntedFirst } from '@/features/wishlist/slice';
 import { deleteWish } from '@/features/wishlist/thunks';
-import { useDeleteOnce } from '@/hooks/useDeleteOnce';
+import { useSingleTap } from '@/hooks/useSingleTap';
 import { useAppSelector } from '@/hooks/useStore';
 
 export function WishlistScreen() {
   const navigation = useNavigation();
   const wishes = useAppSelector(selectWishesHuntedFirst);
-  const remove = useDeleteOnce(deleteWish);
+  const remove = useSingleTap(deleteWish);
   return (
     <TabScreen title="Wishlist">
       <CollectionList

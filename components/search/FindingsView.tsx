@@ -2,7 +2,7 @@ import { memo } from 'react';
 import type { SearchQuery } from '@/core/sets/query';
 import type { Findings } from '@/features/search/slice';
 import { lowerBlocker } from '@/features/search/thunks';
-import { useDeleteOnce } from '@/hooks/useDeleteOnce';
+import { useSingleTap } from '@/hooks/useSingleTap';
 import { LookupPanel } from './LookupPanel';
 import { NothingToList } from './NothingToList';
 import { ResultList } from './ResultList';
@@ -16,7 +16,7 @@ export const FindingsView = memo(function FindingsView({
   query: SearchQuery;
 }) {
   // Held here because each tap replaces the list of blockers with a new one.
-  const lower = useDeleteOnce(lowerBlocker);
+  const lower = useSingleTap(lowerBlocker);
   switch (findings.stage) {
     case 'searching':
     case 'lookingUp':

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import type { SkillLevel } from '@/core/game/types';
 import { clearSkills, removeSkill } from '@/features/search/thunks';
-import { useDeleteOnce } from '@/hooks/useDeleteOnce';
+import { useSingleTap } from '@/hooks/useSingleTap';
 import { useAppDispatch } from '@/hooks/useStore';
 import { space } from '@/theme/tokens';
 import { ActionButton } from '../common/ActionButton';
@@ -14,7 +14,7 @@ import { RequestedSkillRow } from './RequestedSkillRow';
 export function RequestedSkills({ skills }: { skills: SkillLevel[] }) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const remove = useDeleteOnce(removeSkill);
+  const remove = useSingleTap(removeSkill);
   const addSkill = (
     <ActionButton
       look="tinted"

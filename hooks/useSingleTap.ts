@@ -5,17 +5,17 @@ import { useAppDispatch } from './useStore';
 
 const DOUBLE_TAP_MS = 300;
 
-/** The second half of a double tap would land on the row that has moved up, and only one deletion can be undone. */
-export function useDeleteOnce(deleteRecord: (id: string) => AppThunk) {
+/** For a tap that takes its row away. The second half of a double tap would land on the row that has moved up. */
+export function useSingleTap(act: (id: string) => AppThunk) {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
   const lastAt = useRef(-Infinity);
   return useCallback(
     (id: string) => {
       if (clock.uptime() - lastAt.current < DOUBLE_TAP_MS) return;
-      dispatch(deleteRecord(id));
+      dispatch(act(id));
       lastAt.current = clock.uptime();
     },
-    [dispatch, clock, deleteRecord],
+    [dispatch, clock, act],
   );
 }
