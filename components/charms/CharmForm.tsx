@@ -5,11 +5,11 @@ import { useBackGuard } from '@/hooks/useBackGuard';
 import { useCharmDraft } from '@/hooks/useCharmDraft';
 import { ActionButton } from '../common/ActionButton';
 import { Prompt } from '../common/Prompt';
+import { StackScreen } from '../common/StackScreen';
 import { Words } from '../common/Words';
 import { CharmFields } from './CharmFields';
 import { forgedCharmList, skillList } from './choiceLists';
 import { ChoicePage } from './ChoicePage';
-import { FormFrame } from './FormFrame';
 
 type Props = {
   title: string;
@@ -61,13 +61,13 @@ export function CharmForm({ title, initial, saveLabel = 'Save', onSave, onCancel
     <>
       {/* Hidden, not removed, so that it keeps its scroll position while a list is open. */}
       <View style={openList === null ? styles.shown : styles.hidden}>
-        <FormFrame title={title} onBack={goBack} footer={footer}>
+        <StackScreen title={title} onBack={goBack} footer={footer}>
           <CharmFields
             controls={controls}
             onOpenSkill={setOpenList}
             onOpenForged={() => setOpenList('forged')}
           />
-        </FormFrame>
+        </StackScreen>
       </View>
       {openList === 'forged' && (
         <ChoicePage

@@ -3,12 +3,13 @@ import { FlatList, StyleSheet } from 'react-native';
 import { matcherFor } from '@/core/textSearch';
 import { palette, space } from '@/theme/tokens';
 import { EmptyState } from '../common/EmptyState';
+import { ListCell } from '../common/ListCell';
 import { bodyProps, ScrollBody } from '../common/ScrollBody';
 import { SearchField } from '../common/SearchField';
+import { StackScreen } from '../common/StackScreen';
 import { Touchable } from '../common/Touchable';
 import { Words } from '../common/Words';
 import type { ListEntry } from './choiceLists';
-import { FormFrame } from './FormFrame';
 
 type Props = {
   title: string;
@@ -35,7 +36,7 @@ export function ChoicePage({
   const matches = matcherFor(typed);
   const shown = choices.filter((choice) => matches(choice.searchKey));
   return (
-    <FormFrame
+    <StackScreen
       title={title}
       onBack={onBack}
       toolbar={<SearchField label={searchLabel} value={typed} onChange={setTyped} />}
@@ -49,7 +50,9 @@ export function ChoicePage({
           {...bodyProps}
           contentContainerStyle={styles.list}
           data={shown}
-          initialNumToRender={16}
+          CellRendererComponent={ListCell}
+          initialNumToRender={15}
+          windowSize={3}
           renderItem={({ item: { id, name, detail } }) => (
             <Touchable
               aria-label={`${name}, ${detail}`}
@@ -62,7 +65,7 @@ export function ChoicePage({
           )}
         />
       )}
-    </FormFrame>
+    </StackScreen>
   );
 }
 

@@ -3,13 +3,12 @@ import { space } from '@/theme/tokens';
 
 const styles = StyleSheet.create({ content: { gap: space.md, padding: space.lg } });
 
-/** Spread onto a list, so that it scrolls and pads like any screen's body. */
+/** Spread onto a list, so that it scrolls like any screen's body. */
 export const bodyProps = {
-  contentContainerStyle: styles.content,
   keyboardShouldPersistTaps: 'handled',
   tabIndex: 0,
 } satisfies ScrollViewProps;
 
 export function ScrollBody(props: ScrollViewProps) {
-  return <ScrollView {...bodyProps} {...props} />;
+  return <ScrollView {...bodyProps} contentContainerStyle={styles.content} {...props} />;
 }

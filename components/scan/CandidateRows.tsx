@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
 import type { Candidate } from '@/core/scan/candidates/candidate';
 import type { ReviewedRow } from '@/core/scan/candidates/review';
+import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
-import { bodyProps } from '../common/ScrollBody';
 import { CandidateRow } from './CandidateRow';
 
 type Props = { rows: ReviewedRow[]; header: ReactElement | null; onEdit: (candidate: Candidate) => void };
@@ -18,14 +17,12 @@ const howToScan = (
 
 export function CandidateRows({ rows, header, onEdit }: Props) {
   return (
-    <FlatList
-      {...bodyProps}
+    <CardList
       data={rows}
       keyExtractor={({ candidate }) => String(candidate.id)}
       renderItem={({ item }) => <CandidateRow {...item} onEdit={onEdit} />}
       ListHeaderComponent={header}
       ListEmptyComponent={header ? null : howToScan}
-      windowSize={5}
     />
   );
 }

@@ -30,7 +30,12 @@ export const PickerList = memo(function PickerList({ typed, picks, onChange }: P
     [findSkills, typed, typing, browsed],
   );
   const list = useRef<SectionList<Skill, { title: string }>>(null);
-  useEffect(() => void list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false }), [typed]);
+  const scrolledFor = useRef(typed);
+  useEffect(() => {
+    if (scrolledFor.current !== typed)
+      list.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+    scrolledFor.current = typed;
+  }, [typed]);
 
   const filter = (
     <View style={styles.inset}>

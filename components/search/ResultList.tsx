@@ -1,9 +1,9 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SearchQuery } from '@/core/sets/query';
 import type { SearchOutcome } from '@/core/solver/types';
 import { space } from '@/theme/tokens';
 import { Callout } from '../common/Callout';
-import { bodyProps } from '../common/ScrollBody';
+import { CardList } from '../common/CardList';
 import { Words } from '../common/Words';
 import { SlotLegend } from '../gear/SlotLegend';
 import { ResultCard } from './ResultCard';
@@ -11,8 +11,7 @@ import { ResultCard } from './ResultCard';
 export function ResultList({ sets, complete, query }: SearchOutcome & { query: SearchQuery }) {
   const count = sets.length === 1 ? '1 set' : `${sets.length} sets`;
   return (
-    <FlatList
-      {...bodyProps}
+    <CardList
       data={sets}
       keyExtractor={(set) => set.pieceIds.join()}
       renderItem={({ item, index }) => <ResultCard rank={index + 1} set={item} query={query} />}
@@ -30,8 +29,6 @@ export function ResultList({ sets, complete, query }: SearchOutcome & { query: S
       // A card fills most of a screen, and drawing one at a time leaves the thread free for taps.
       initialNumToRender={1}
       maxToRenderPerBatch={1}
-      updateCellsBatchingPeriod={20}
-      windowSize={5}
     />
   );
 }

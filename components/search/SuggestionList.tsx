@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { charmKey } from '@/core/charms/traits';
 import { wilds } from '@/core/game/wilds';
 import { lacksWeaponSlots } from '@/core/sets/queryHints';
@@ -7,7 +7,7 @@ import { selectQuery } from '@/features/search/slice';
 import { useAppSelector } from '@/hooks/useStore';
 import { space } from '@/theme/tokens';
 import { Callout } from '../common/Callout';
-import { bodyProps } from '../common/ScrollBody';
+import { CardList } from '../common/CardList';
 import { SectionHeading } from '../common/SectionHeading';
 import { Words } from '../common/Words';
 import { SlotLegend } from '../gear/SlotLegend';
@@ -42,14 +42,14 @@ export function SuggestionList({ suggestions, forgedIds, complete }: LookupOutco
     </View>
   );
   return (
-    <FlatList
-      {...bodyProps}
+    <CardList
       data={suggestions}
       keyExtractor={charmKey}
       renderItem={({ item, index }) => <SuggestionCard rank={index + 1} suggestion={item} />}
       ListHeaderComponent={header}
-      initialNumToRender={5}
-      maxToRenderPerBatch={3}
+      initialNumToRender={4}
+      maxToRenderPerBatch={2}
+      windowSize={9}
     />
   );
 }

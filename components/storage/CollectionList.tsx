@@ -1,10 +1,10 @@
 import { useDeferredValue, type ReactElement, type ReactNode, type Ref } from 'react';
-import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import type { FlatList, ListRenderItem } from 'react-native';
 import { selectStanding, type CollectionName } from '@/features/storage/slice';
 import { useAppSelector } from '@/hooks/useStore';
-import { space } from '@/theme/tokens';
 import { Callout } from '../common/Callout';
-import { bodyProps, ScrollBody } from '../common/ScrollBody';
+import { CardList } from '../common/CardList';
+import { ScrollBody } from '../common/ScrollBody';
 import { Words } from '../common/Words';
 import { ReadFaultCallout } from './ReadFaultCallout';
 
@@ -52,18 +52,13 @@ export function CollectionList<Item extends { id: string }>({
     </>
   );
   return (
-    <FlatList
-      {...bodyProps}
+    <CardList
       {...props}
       data={drawn}
       ListHeaderComponent={top || null}
-      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={records.length === 0 ? empty : null}
-      initialNumToRender={7}
+      initialNumToRender={6}
       maxToRenderPerBatch={4}
-      windowSize={5}
     />
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: space.sm } });
