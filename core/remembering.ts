@@ -1,8 +1,9 @@
-/** Works once for each text. Thousands of charms share a few hundred names and slot patterns. */
-export function remembering<Result>(work: (text: string) => Result): (text: string) => Result {
-  const results = new Map<string, Result>();
-  return (text) => {
-    if (!results.has(text)) results.set(text, work(text));
-    return results.get(text)!;
+/** Works once for each key, such as the few hundred names that thousands of charms share. */
+export function remembering<Result, Key = string>(work: (key: Key) => Result): (key: Key) => Result {
+  const results = new Map<Key, Result>();
+  return (key) => {
+    let result = results.get(key);
+    if (result === undefined) results.set(key, (result = work(key)));
+    return result;
   };
 }

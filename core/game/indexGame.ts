@@ -1,3 +1,4 @@
+import { groupBy } from '../lists';
 import { ARMOR_PARTS, type ArmorPiece, type Decoration, type GameTables } from './types';
 
 const byId = <Row extends { id: string }>(rows: Row[]): ReadonlyMap<string, Row> =>
@@ -12,11 +13,14 @@ function bySkillId(decorations: Decoration[]): ReadonlyMap<string, Decoration[]>
   return lists;
 }
 
-/** Pieces that can be worn together, by part: the ordinary ones, and each full set on its own. */
-function wardrobes(armor: ArmorPiece[]): ArmorPiece[][][] {
-  return [...new Set(armor.map((piece) => piece.fullSetId))].map((fullSetId) =>
-    ARMOR_PARTS.map((part) => armor.filter((piece) => piece.part === part && piece.fullSetId === fullSetId)),
-  );
+/** Pieces that can be worn together, by part and from the highest defense down: the ordinary ones, and each full set. */
+function wardrobes(armor: ArmorPiece[], defenseOf: (piece: ArmorPiece) => number): ArmorPiece[][][] {
+  const tiers = [...groupBy(armor, defenseOf)].sort(([a], [b]) => b - a);
+  const sorted = tiers.flatMap(([, pieces]) => pieces);
+  return [...groupBy(sorted, (piece) => piece.fullSetId).values()].map((pieces) => {
+    const byPart = groupBy(pieces, (piece) => piece.part);
+    return ARMOR_PARTS.map((part) => byPart.get(part) ?? []);
+  });
 }
 
 export function indexGame(tables: GameTables) {
@@ -24,7 +28,8 @@ export function indexGame(tables: GameTables) {
     ...tables,
     skillById: byId(tables.skills),
     armorById: byId(tables.armor),
-    wardrobes: wardrobes(tables.armor),
+    wardrobes: wardrobes(tables.armor, (piece) => piece.defense),
+    transcendedWardrobes: wardrobes(tables.armor, (piece) => piece.transcended.defense),
     decorationById: byId(tables.decorations),
     decorationsBySkillId: bySkillId(tables.decorations),
     charmGroupById: byId(tables.charmGroups),

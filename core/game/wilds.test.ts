@@ -1,5 +1,5 @@
 import { sum } from '../lists';
-import { MOST_POINTS_IN_A_SLOT } from '../solver/weaponFit';
+import { MOST_POINTS_IN_A_SLOT, MOST_SKILLS_IN_A_SLOT } from '../solver/weaponFit';
 import { MAX_SLOT_LEVEL, MAX_SLOTS } from './slots';
 import { ARMOR_PARTS, ELEMENTS } from './types';
 import { wilds } from './wilds';
@@ -67,9 +67,11 @@ describe('what the solver relies on', () => {
     expect(new Set(skills.map(([skill]) => skill.skillId)).size).toBe(skills.length);
   });
 
-  test('no decoration gives more points than the weapon search allows for', () => {
+  test('no decoration gives more points or skills than the weapon search allows for', () => {
     const points = wilds.decorations.map(({ skills }) => sum(skills.map((skill) => skill.level)));
     expect(Math.max(...points)).toBeLessThanOrEqual(MOST_POINTS_IN_A_SLOT);
+    const counts = wilds.decorations.map(({ skills }) => skills.length);
+    expect(Math.max(...counts)).toBeLessThanOrEqual(MOST_SKILLS_IN_A_SLOT);
   });
 
   test('a charm group has only weapon skills or only armor skills, each once, and forged charms only armor skills', () => {

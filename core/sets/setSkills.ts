@@ -26,14 +26,6 @@ function levelOf(game: Game, skillId: string, points = 0): number {
   return skill ? levelAtPoints(skill, points) : 0;
 }
 
-export function countActiveSkills(game: Game, weapon: Weapon, set: ArmorSet): number {
-  let count = 0;
-  skillPoints(game, weapon, set).forEach((points, skillId) => {
-    if (levelOf(game, skillId, points) > 0) count++;
-  });
-  return count;
-}
-
 /** The requested skills in the query's order, then the others from the highest level down. */
 export function activeSkills(game: Game, query: SearchQuery, set: ArmorSet): ActiveSkill[] {
   const points = skillPoints(game, weaponOf(game, query), set);

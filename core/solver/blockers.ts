@@ -1,20 +1,12 @@
 import type { SkillLevel } from '../game/types';
 import type { Work } from './pacing';
-
-/** Whether some obtainable charm completes a build with these skills. */
-export type PossibilityTest = (skills: SkillLevel[]) => Work<boolean>;
-
-function withLevel(skills: SkillLevel[], skillId: string, level: number): SkillLevel[] {
-  return skills
-    .map((skill) => (skill.skillId === skillId ? { skillId, level } : skill))
-    .filter((skill) => skill.level > 0);
-}
+import type { Trial } from './trial';
 
 /** Each skill that is enough to lower alone, with its highest level that works. Smallest sacrifice first. */
-export function* findBlockers(skills: SkillLevel[], isPossible: PossibilityTest): Work<SkillLevel[]> {
+export function* findBlockers(skills: SkillLevel[], trial: Trial): Work<SkillLevel[]> {
   const found: { blocker: SkillLevel; lost: number; at: number }[] = [];
   for (const [at, { skillId, level: asked }] of skills.entries()) {
-    const works = (level: number) => isPossible(withLevel(skills, skillId, level));
+    const works = (level: number) => trial.isPossibleWith({ skillId, level });
     // Most often one level less is enough, or else not even dropping the skill is.
     let level = asked - 1;
     if (!(yield* works(level))) {
@@ -29,12 +21,25 @@ export function* findBlockers(skills: SkillLevel[], isPossible: PossibilityTest)
 }
 
 /** Skills that cannot be had together, though any fewer of them can. */
-export function* findConflict(skills: SkillLevel[], isPossible: PossibilityTest): Work<string[]> {
-  let conflict = skills;
+export function* findConflict(skills: SkillLevel[], wholeTrial: Trial): Work<string[]> {
+  const needed: SkillLevel[] = [];
   // Dropping the lowest levels first leaves few, demanding skills.
-  for (const { skillId } of [...skills].sort((a, b) => a.level - b.level)) {
-    const fewer = withLevel(conflict, skillId, 0);
-    if (!(yield* isPossible(fewer))) conflict = fewer;
+  let doubtful = [...skills].sort((a, b) => a.level - b.level || skills.indexOf(a) - skills.indexOf(b));
+  let trial = wholeTrial;
+  // Each drop takes a new trial, so skills go in runs that double while the build stays impossible.
+  let run = Math.ceil(skills.length / 2);
+  while (doubtful.length > 0) {
+    if (yield* trial.isPossibleWith({ skillId: doubtful[0].skillId, level: 0 })) {
+      needed.push(doubtful.shift()!);
+      continue;
+    }
+    run = Math.min(run, Math.ceil(doubtful.length / 2));
+    let narrowed = yield* trial.narrowedTo([...needed, ...doubtful.slice(run)]);
+    while (run > 1 && (yield* narrowed.isPossible())) {
+      run >>= 1;
+      narrowed = yield* trial.narrowedTo([...needed, ...doubtful.slice(run)]);
+    }
+    [trial, doubtful, run] = [narrowed, doubtful.slice(run), run * 2];
   }
-  return conflict.map((skill) => skill.skillId);
+  return skills.filter((skill) => needed.includes(skill)).map((skill) => skill.skillId);
 }

@@ -3,13 +3,12 @@ import type { OwnedCharm } from '../sets/armorSet';
 import { weaponOf } from '../sets/gear';
 import type { SearchQuery } from '../sets/query';
 import { queryProblem } from '../sets/queryProblem';
-import { charmItems } from './charmItems';
+import { shelveCharms } from './charmItems';
 import { goalsOf } from './goals';
 import { createLeaderboard } from './leaderboard';
 import { runPaced, type Work } from './pacing';
 import { presentSets } from './presentSets';
 import { searchWardrobe } from './searchWardrobe';
-import { shelve } from './shelves';
 import type { Pacing, SearchOutcome } from './types';
 import { wardrobesOf } from './wardrobes';
 import { weaponFitter } from './weaponFit';
@@ -28,11 +27,11 @@ export async function findSets(
   const board = createLeaderboard();
 
   function* search(): Work {
-    const charmShelves = shelve(yield* charmItems(goals, charms, weaponFitter(game, goals, weapon.slots)));
+    const charmShelves = yield* shelveCharms(goals, charms, weaponFitter(game, goals, weapon.slots));
     if (charmShelves.length === 0) return;
     for (const wardrobe of wardrobesOf(game, query))
       yield* searchWardrobe(query, goals, wardrobe, charmShelves, board);
   }
   const complete = await runPaced(search(), pacing);
-  return { sets: presentSets(game, weapon, goals, board.entries), complete };
+  return { sets: presentSets(game, weapon, goals, board.entries()), complete };
 }

@@ -16,25 +16,44 @@ export type Goal = {
   missing: number;
   /** An armor skill's decoration, and its room. Goals without one are met by gear alone. */
   decoration: Decoration | undefined;
-  room: number;
+  pointRoom: number;
 };
 
 /** `room` is what the armor decorations would take if no gear gave any points. */
 export type Goals = { all: Goal[]; bySkillId: Map<string, Goal>; room: number };
 
+/** The points that a level takes, less those that the weapon gives. */
+export const pointsWanted = (game: Game, { skillId, level }: SkillLevel, weapon: Weapon): number =>
+  Math.max(0, pointsForLevel(game.skillById.get(skillId)!, level) - levelIn(weapon.skills, skillId));
+
 export function goalsOf(game: Game, skills: readonly SkillLevel[], weapon: Weapon): Goals {
   const all = skills
-    .map(({ skillId, level }, at): Goal => {
+    .map((wanted, at): Goal => {
+      const { skillId } = wanted;
       const skill = game.skillById.get(skillId)!;
-      const points = pointsForLevel(skill, level) - levelIn(weapon.skills, skillId);
+      const points = pointsWanted(game, wanted, weapon);
       const decoration = skill.category === 'armor' ? game.decorationsBySkillId.get(skillId)?.[0] : undefined;
-      const room = ROOM_BY_LEVEL[decoration?.slotLevel ?? 0];
-      return { skillId, category: skill.category, number: at + 1, points, missing: points, decoration, room };
+      const pointRoom = ROOM_BY_LEVEL[decoration?.slotLevel ?? 0];
+      return {
+        skillId,
+        category: skill.category,
+        number: at + 1,
+        points,
+        missing: points,
+        decoration,
+        pointRoom,
+      };
     })
     .filter((goal) => goal.points > 0);
   return {
     all,
     bySkillId: new Map(all.map((goal) => [goal.skillId, goal])),
-    room: sum(all.map((goal) => goal.points * goal.room)),
+    room: sum(all.map((goal) => goal.points * goal.pointRoom)),
   };
+}
+
+/** Asks for fewer points of a goal, or with a negative number for them again. */
+export function sparePoints(goals: Goals, goal: Goal, points: number): void {
+  goal.missing -= points;
+  goals.room -= points * goal.pointRoom;
 }

@@ -3,11 +3,12 @@ import type { Goal, Goals } from './goals';
 import { EVEN, levelsIn, roomOf } from './room';
 
 // Lists on the hot path are linked, because Hermes reads a field several times faster than an array element.
-export type Grant = { goal: Goal; points: number; next: Grant | null };
+// It remembers where a field is by function and name, so types that meet in a loop name their fields apart.
+export type Grant = { goal: Goal; points: number; more: Grant | null };
 
 /** Puts on, or with -1 takes off, what gives these points. */
 export function addPoints(grants: Grant | null, sign: 1 | -1): void {
-  for (let grant = grants; grant !== null; grant = grant.next) grant.goal.missing -= sign * grant.points;
+  for (let grant = grants; grant !== null; grant = grant.more) grant.goal.missing -= sign * grant.points;
 }
 
 /** An armor piece or charm, reduced to what it does for the goals on the armor's side. */
@@ -24,10 +25,12 @@ export type Item<Source = unknown> = {
   /** Its room and score if none of its points is wasted. */
   mostRoom: number;
   mostScore: number;
+  /** Its score if it had to hold no decoration. */
+  bareScore: number;
   /** The next item to try if this one leads nowhere. */
   next: Item<Source> | null;
   /** Items that can do no better than this one, until `afterSuccess` links them in as `weaker`. */
-  beaten: Item<Source>[] | null;
+  beaten: Item<Source> | null;
   weaker: Item<Source> | null;
 };
 
@@ -47,16 +50,15 @@ export function itemOf<Source>(
   let grants: Grant | null = null;
   let fixedGrants: Grant | null = null;
   let fixedKey = 0;
-  for (let at = 0; at < skills.length; at++) {
-    const skill = skills[at];
+  for (const skill of skills) {
     const goal = goals.bySkillId.get(skill.skillId);
     if (goal === undefined || goal.category === 'weapon') continue;
     const points = skill.level < goal.points ? skill.level : goal.points;
-    if (goal.room > 0) {
-      grants = { goal, points, next: grants };
-      mostRoom += points * goal.room;
+    if (goal.pointRoom > 0) {
+      grants = { goal, points, more: grants };
+      mostRoom += points * goal.pointRoom;
     } else {
-      fixedGrants = { goal, points, next: fixedGrants };
+      fixedGrants = { goal, points, more: fixedGrants };
       fixedKey = keyWith(fixedKey, goal, points);
     }
   }
@@ -70,6 +72,7 @@ export function itemOf<Source>(
     fixedKey,
     mostRoom,
     mostScore,
+    bareScore: merit + levelsIn(slotRoom),
     next: null,
     beaten: null,
     weaker: null,
@@ -79,18 +82,18 @@ export function itemOf<Source>(
 /** Whether `a` is as good as `b` in any set: its spare slots can hold the points that only `b` gives. */
 function beats(a: Item, b: Item): boolean {
   let balance = EVEN + a.slotRoom - b.slotRoom;
-  for (let theirs = b.grants; theirs !== null; theirs = theirs.next) {
+  for (let theirs = b.grants; theirs !== null; theirs = theirs.more) {
     let ours = a.grants;
-    while (ours !== null && ours.goal !== theirs.goal) ours = ours.next;
+    while (ours !== null && ours.goal !== theirs.goal) ours = ours.more;
     const lacking = theirs.points - (ours === null ? 0 : ours.points);
-    if (lacking > 0) balance -= lacking * theirs.goal.room;
+    if (lacking > 0) balance -= lacking * theirs.goal.pointRoom;
   }
   return (balance & EVEN) === EVEN;
 }
 
 function fileUnder<Source>(winner: Item<Source>, loser: Item<Source>): void {
-  if (winner.beaten === null) winner.beaten = [loser];
-  else winner.beaten.push(loser);
+  loser.next = winner.beaten;
+  winner.beaten = loser;
 }
 
 /** Adds an item to a list of unbeaten ones, best first. Whichever is beaten is filed under the winner. */
@@ -107,9 +110,11 @@ export function insertItem<Source>(first: Item<Source> | null, item: Item<Source
     before = after;
   }
   let last = item;
-  for (; after !== null; after = after.next) {
+  while (after !== null) {
+    const { next } = after;
     if (merit >= after.merit && beats(item, after)) fileUnder(item, after);
     else last = last.next = after;
+    after = next;
   }
   last.next = null;
   if (before === null) return item;
@@ -120,9 +125,13 @@ export function insertItem<Source>(first: Item<Source> | null, item: Item<Source
 /** The item to try after this one led to a set: only then can the items that it beats lead to one too. */
 export function afterSuccess<Source>(item: Item<Source>): Item<Source> | null {
   if (item.beaten !== null) {
-    const { beaten } = item;
+    for (let loser: Item<Source> | null = item.beaten; loser !== null;) {
+      const next: Item<Source> | null = loser.next;
+      item.weaker = insertItem(item.weaker, loser);
+      loser = next;
+    }
     item.beaten = null;
-    let last = (item.weaker = beaten.reduce<Item<Source> | null>(insertItem, null)!);
+    let last = item.weaker!;
     while (last.next !== null) last = last.next;
     last.next = item.next;
   }

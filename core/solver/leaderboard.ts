@@ -1,56 +1,73 @@
 import type { ArmorPiece } from '../game/types';
 import type { FittedCharm } from './charmItems';
 import type { Item } from './items';
-import { openLevels } from './room';
 import { advance, type Frame } from './walk';
 
 const MAX_RESULTS = 50;
 /** A score is defense times this, plus open slot levels, which never reach it. */
 export const DEFENSE_WEIGHT = 128;
 
-export type Entry = { score: number; balance: number; pieces: Item<ArmorPiece>[]; charm: Item<FittedCharm> };
+export type Entry = {
+  score: number;
+  balance: number;
+  pieces: Item<ArmorPiece>[];
+  charm: Item<FittedCharm>;
+  /** The entry in the next higher place. */
+  above: Entry | null;
+};
 
-/** Keeps the best sets of a walk, from the highest score down. */
+function piecesBefore(charmFrame: Frame) {
+  const legs = charmFrame.parent!;
+  const waist = legs.parent!;
+  const arms = waist.parent!;
+  const chest = arms.parent!;
+  return [chest.parent!.item, chest.item, arms.item, waist.item, legs.item];
+}
+
+/** Keeps the best sets of a walk. */
 export function createLeaderboard() {
-  const entries: Entry[] = [];
+  // The last place is a stand-in, below every set.
+  const bottom = { above: null } as Entry;
+  let size = 0;
   let settledScore = Infinity;
-  const scoreToEnter = () => (entries.length < MAX_RESULTS ? 0 : entries[MAX_RESULTS - 1].score + 1);
 
   function enter(entry: Entry) {
-    let at = Math.min(entries.length, MAX_RESULTS - 1);
-    for (; at > 0 && entries[at - 1].score < entry.score; at--) entries[at] = entries[at - 1];
-    entries[at] = entry;
-    board.floor = Math.max(board.floor, scoreToEnter());
+    let below = bottom;
+    while (below.above !== null && below.above.score < entry.score) below = below.above;
+    entry.above = below.above;
+    below.above = entry;
+    if (size < MAX_RESULTS) size++;
+    else bottom.above = bottom.above!.above;
+    if (size === MAX_RESULTS) board.lookBetween(board.floor, settledScore);
   }
 
   const board = {
-    entries,
     floor: 0,
+
+    /** From the last place up. */
+    entries(): Entry[] {
+      const entries: Entry[] = [];
+      for (let entry = bottom.above; entry !== null; entry = entry.above) entries.push(entry);
+      return entries;
+    },
 
     /** Takes sets from score `least` up to just below `settled`. False if none of those could enter. */
     lookBetween(least: number, settled: number): boolean {
+      const floor = Math.max(least, size < MAX_RESULTS ? 0 : bottom.above!.score + 1);
       settledScore = settled;
-      board.floor = Math.max(scoreToEnter(), least);
-      return board.floor < settled;
+      board.floor = floor < settled ? floor : Infinity;
+      return floor < settled;
     },
 
     visit(frame: Frame): boolean {
-      const totals = frame.child!;
-      let charm: Item | null = null;
-      let score = board.floor - 1;
-      let balance = 0;
-      // With nothing left to choose the bound is exact, so each charm found is better than the last.
-      while (advance(frame, score + 1)) {
-        charm = frame.item;
-        balance = totals.balance;
-        score = totals.merit + openLevels(balance);
-      }
+      let charm = advance(frame, board.floor);
       if (charm === null) return false;
-      if (score < settledScore) {
-        const pieces: Item[] = [];
-        for (let part = frame.parent; part !== null; part = part.parent) pieces.push(part.item!);
-        enter({ score, balance, pieces: pieces.reverse(), charm } as Entry);
-      }
+      // With nothing left to choose the bound is the score, so each charm found is better than the last.
+      const totals = frame.child!;
+      while (advance(frame, totals.bound + 1)) charm = frame.item;
+      const { bound: score, balance } = totals;
+      if (score < settledScore)
+        enter({ score, balance, pieces: piecesBefore(frame), charm, above: null } as Entry);
       return true;
     },
   };

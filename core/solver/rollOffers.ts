@@ -2,9 +2,11 @@
 import { picksFrom } from '../charms/wanted';
 import type { Game } from '../game/indexGame';
 import type { CharmRoll, SkillLevel, SlotPattern } from '../game/types';
+import { sum } from '../lists';
+import { remembering } from '../remembering';
 import type { Goals } from './goals';
-import type { Work } from './pacing';
-import type { WeaponFitter } from './weaponFit';
+import { rememberingWork, type Work } from './pacing';
+import { mightHold, type WeaponFitter } from './weaponFit';
 
 /** What a charm does for the armor's side. */
 export type ArmorEffect = { skills: SkillLevel[]; slots: number[] };
@@ -17,62 +19,65 @@ export type Offer = {
   effects: ArmorEffect[];
 };
 
-const PICKS_TO_A_YIELD = 256;
+const PICKS_TO_A_YIELD = 64;
 
-function remembered<Value>(known: Map<string, Value>, key: string, make: () => Value): Value {
-  if (!known.has(key)) known.set(key, make());
-  return known.get(key)!;
-}
-
-export function* rollOffers(game: Game, goals: Goals): Work<Offer[]> {
-  const groups = new Map(
-    game.charmGroups.map(({ id, skills }) => [
-      id,
-      skills.filter(({ skillId }) => goals.bySkillId.has(skillId)),
-    ]),
+/** Gives a function that lists the offers which let the weapon's goals be met as they then stand. */
+export function rollOffers(game: Game, goals: Goals, weaponSlots: number[], fitWeapon: WeaponFitter) {
+  const entriesOf = remembering((groupId) =>
+    game.charmGroupById.get(groupId)!.skills.filter(({ skillId }) => goals.bySkillId.has(skillId)),
   );
-  const kindOf = (groupId: string) => goals.bySkillId.get(groups.get(groupId)![0]?.skillId)?.category;
-  const pickLists = new Map<string, SkillLevel[][]>();
-  const picksOf = (groupIds: string[]) =>
-    remembered(pickLists, `${groupIds}`, () => picksFrom(groupIds.map((id) => groups.get(id)!)));
+  const kindOf = (groupId: string) => goals.bySkillId.get(entriesOf(groupId)[0]?.skillId)?.category;
 
-  const effectLists = new Map<string, ArmorEffect[]>();
-  const offers: Offer[] = [];
-  for (const roll of game.charmRolls) {
-    const weaponIds = roll.groupIds.filter((id) => kindOf(id) === 'weapon');
-    const armorIds = roll.groupIds.filter((id) => kindOf(id) === 'armor');
-    for (const pattern of roll.slotPatterns) {
-      const { slots } = pattern;
-      const effects = remembered(effectLists, `${armorIds}|${slots}`, () =>
-        picksOf(armorIds).map((skills) => ({ skills, slots })),
-      );
-      offers.push({ roll, pattern, weaponPicks: picksOf(weaponIds), effects });
+  /** The positions of a roll that can give requested skills of one kind. Rolls with the same ones share a side. */
+  const sideOf = remembering((groupIds) => {
+    const positions = groupIds ? groupIds.split(',').map(entriesOf) : [];
+    const mostPoints = sum(positions.map((entries) => Math.max(...entries.map(({ level }) => level))));
+    let picks: SkillLevel[][] | undefined;
+    const picksOf = () => (picks ??= picksFrom(positions));
+    const effectsWith = remembering((slotKey) => {
+      const slots = [...slotKey].map(Number);
+      return picksOf().map((skills): ArmorEffect => ({ skills, slots }));
+    });
+    return { groupIds, mostSkills: positions.length, mostPoints, picksOf, effectsWith };
+  });
+  const rolls = game.charmRolls.map((roll) => ({
+    roll,
+    weaponSide: sideOf(roll.groupIds.filter((id) => kindOf(id) === 'weapon').join()),
+    armorSide: sideOf(roll.groupIds.filter((id) => kindOf(id) === 'armor').join()),
+  }));
+
+  function* fittingPicks(
+    side: ReturnType<typeof sideOf>,
+    slots: number[],
+    enough: number,
+  ): Work<SkillLevel[][]> {
+    if (fitWeapon([], slots)) return [[]];
+    const unmet = goals.all.filter(({ category, missing }) => category === 'weapon' && missing > 0);
+    const points = sum(unmet.map((goal) => goal.missing)) - side.mostPoints;
+    if (!mightHold(weaponSlots.length + slots.length, points, unmet.length - side.mostSkills)) return [];
+    const fitting: SkillLevel[][] = [];
+    const picks = side.picksOf();
+    for (let at = 0; at < picks.length && fitting.length < enough; at++) {
+      if (at % PICKS_TO_A_YIELD === 0) yield;
+      if (fitWeapon(picks[at], slots)) fitting.push(picks[at]);
     }
-    yield;
+    return fitting;
   }
-  return offers;
-}
 
-/** The offers that let the weapon's goals be met, each with up to `enough` of the weapon picks that do. */
-export function* usableOffers(offers: Offer[], fitWeapon: WeaponFitter, enough: number): Work<Offer[]> {
-  const usable: Offer[] = [];
-  const known = new Map<SkillLevel[][], Map<string, SkillLevel[][]>>();
-  for (const { roll, pattern, weaponPicks, effects } of offers) {
-    const bySlots = known.get(weaponPicks) ?? new Map<string, SkillLevel[][]>();
-    known.set(weaponPicks, bySlots);
-    let fitting = bySlots.get(`${pattern.weaponSlots}`);
-    if (!fitting) {
-      fitting = [];
-      for (let at = 0; at < weaponPicks.length && fitting.length < enough; at++) {
-        if (at % PICKS_TO_A_YIELD === 0) yield;
-        if (!fitWeapon(weaponPicks[at], pattern.weaponSlots)) continue;
-        fitting.push(weaponPicks[at]);
-        // The first pick is the empty one, and any other would ask for more than it.
-        if (at === 0) break;
+  return function* usableOffers(enoughPicks: number): Work<Offer[]> {
+    const offers: Offer[] = [];
+    const once = rememberingWork<SkillLevel[][]>();
+    for (const { roll, weaponSide, armorSide } of rolls) {
+      for (const pattern of roll.slotPatterns) {
+        const key = `${weaponSide.groupIds}|${pattern.weaponSlots}`;
+        const weaponPicks = yield* once(key, () =>
+          fittingPicks(weaponSide, pattern.weaponSlots, enoughPicks),
+        );
+        if (weaponPicks.length > 0)
+          offers.push({ roll, pattern, weaponPicks, effects: armorSide.effectsWith(pattern.slots.join('')) });
       }
-      bySlots.set(`${pattern.weaponSlots}`, fitting);
+      yield;
     }
-    if (fitting.length > 0) usable.push({ roll, pattern, weaponPicks: fitting, effects });
-  }
-  return usable;
+    return offers;
+  };
 }

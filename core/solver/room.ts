@@ -14,7 +14,7 @@ export const fits = (balance: number): boolean => (balance & EVEN) === EVEN;
 
 export function roomOf(slots: readonly number[]): number {
   let room = 0;
-  for (let at = 0; at < slots.length; at++) room += ROOM_BY_LEVEL[slots[at]];
+  for (const level of slots) room += ROOM_BY_LEVEL[level];
   return room;
 }
 

@@ -3,30 +3,31 @@
 import type { Goal } from './goals';
 import { addPoints } from './items';
 import type { Work } from './pacing';
-import { raiseBounds, type Bounds, type Shelf } from './shelves';
+import { choiceOf, raiseBounds, type Bounds, type Shelf } from './shelves';
 
 /** Some parts are chosen, and certain points are still missing. The bounds cover all that is left to choose. */
 export type Stage = Bounds & { first: Branch | null };
-export type Branch = { shelf: Shelf; rest: Stage; next: Branch | null };
+export type Branch = { shelf: Shelf; rest: Stage; other: Branch | null };
 
 const FIXED_CATEGORIES = ['set', 'group', 'armor'] as const;
 const STAGES_TO_A_YIELD = 32;
 
 export function measureStage(stage: Stage): void {
-  stage.room = stage.levels = stage.merit = stage.score = 0;
-  for (let branch = stage.first; branch !== null; branch = branch.next) {
+  stage.room = stage.levels = stage.topMerit = stage.score = stage.bare = 0;
+  for (let branch = stage.first; branch !== null; branch = branch.other) {
     const { shelf, rest } = branch;
     raiseBounds(
       stage,
       shelf.room + rest.room,
       shelf.levels + rest.levels,
-      shelf.merit + rest.merit,
+      shelf.topMerit + rest.topMerit,
       shelf.score + rest.score,
+      shelf.bare + rest.bare,
     );
   }
 }
 
-const stageFrom = (first: Branch | null): Stage => ({ room: 0, levels: 0, merit: 0, score: 0, first });
+const stageFrom = choiceOf<Branch | null>;
 
 /** For each depth, the most points of a category that the shelves from there on can give. */
 function reachOf(parts: Shelf[][], category: string): number[] {
@@ -35,7 +36,7 @@ function reachOf(parts: Shelf[][], category: string): number[] {
     let most = 0;
     for (const shelf of shelves) {
       let points = 0;
-      for (let grant = shelf.fixedGrants; grant !== null; grant = grant.next) {
+      for (let grant = shelf.fixedGrants; grant !== null; grant = grant.more) {
         if (grant.goal.category === category) points += grant.points;
       }
       most = Math.max(most, points);
@@ -48,7 +49,7 @@ function reachOf(parts: Shelf[][], category: string): number[] {
 /** The stages from which all goals can be met, each before any that leads to it. The last is the start. */
 export function* planStages(goals: Goal[], parts: Shelf[][]): Work<Stage[]> {
   const categories = FIXED_CATEGORIES.map((category) => ({
-    goals: goals.filter((goal) => goal.room === 0 && goal.category === category),
+    goals: goals.filter((goal) => goal.pointRoom === 0 && goal.category === category),
     reach: reachOf(parts, category),
   })).filter((category) => category.goals.length > 0);
   const known = new Map<number, Stage | null>();
@@ -77,13 +78,13 @@ export function* planStages(goals: Goal[], parts: Shelf[][]): Work<Stage[]> {
       const next = stateAt(depth + 1);
       let rest = known.get(next);
       if (rest === undefined) rest = yield* plan(depth + 1, next);
-      if (rest !== null) branches.push({ shelf, rest, next: null });
+      if (rest !== null) branches.push({ shelf, rest, other: null });
       addPoints(shelf.fixedGrants, -1);
     }
     let stage: Stage | null = null;
     if (branches.length > 0) {
       branches.sort((a, b) => b.shelf.score + b.rest.score - a.shelf.score - a.rest.score);
-      for (let at = 1; at < branches.length; at++) branches[at - 1].next = branches[at];
+      for (let at = 1; at < branches.length; at++) branches[at - 1].other = branches[at];
       stage = stageFrom(branches[0]);
       measureStage(stage);
       stages.push(stage);

@@ -11,7 +11,13 @@ export type Frame = {
   child: Frame | null;
   /** The slots so far, less the decorations that the missing points would take. */
   balance: number;
-  merit: number;
+  /** The same in slot levels. */
+  spare: number;
+  /** The merit of the items so far, and their score with every slot open. */
+  earned: number;
+  unfilled: number;
+  /** No set with these items scores more. */
+  bound: number;
   branch: Branch | null;
   /** The next item to consider, and the one that is tried on. */
   cursor: Item | null;
@@ -31,46 +37,65 @@ export type Purpose = {
 const STEPS_TO_A_YIELD = 32;
 const EVEN_LEVELS = levelsIn(EVEN);
 
+/** Puts the totals with this item in the child frame, if some choice of the rest could then reach the floor. */
+function tryOn(frame: Frame, item: Item, rest: Stage, floor: number): boolean {
+  const unfilled = frame.unfilled + item.bareScore;
+  if (unfilled + rest.bare < floor) return false;
+  let balance = frame.balance + item.slotRoom;
+  for (let grant = item.grants; grant !== null; grant = grant.more) {
+    const { goal, points } = grant;
+    const { missing } = goal;
+    if (missing > 0) balance += (points < missing ? points : missing) * goal.pointRoom;
+  }
+  const hoped = balance + rest.room;
+  if ((hoped & EVEN) !== EVEN) return false;
+  const earned = frame.earned + item.merit;
+  const spare = levelsIn(balance) - EVEN_LEVELS;
+  if (earned + spare + rest.score < floor || spare + rest.levels < 0) return false;
+  const bound = earned + rest.topMerit + openLevels(hoped);
+  if (bound < floor) return false;
+
+  const child = frame.child!;
+  child.balance = balance;
+  child.earned = earned;
+  child.spare = spare;
+  child.unfilled = unfilled;
+  child.bound = bound;
+  child.branch = rest.first;
+  child.cursor = rest.first && rest.first.shelf.first;
+  return true;
+}
+
+/** The first item from this one on that could reach the floor. */
+function firstHopeful(frame: Frame, from: Item | null, { shelf, rest }: Branch, floor: number): Item | null {
+  const even = EVEN;
+  const hoped = frame.balance + rest.room;
+  const scoreWanted = floor - frame.earned - frame.spare - rest.score;
+  if (shelf.score < scoreWanted || ((hoped + shelf.room) & even) !== even) return null;
+  if (frame.spare + shelf.levels + rest.levels < 0) return null;
+  for (let item = from; item !== null; item = item.next) {
+    if (
+      item.mostScore >= scoreWanted &&
+      ((hoped + item.mostRoom) & even) === even &&
+      tryOn(frame, item, rest, floor)
+    )
+      return item;
+  }
+  return null;
+}
+
 /** Moves to the next item that could still reach the floor, and leaves the new totals in the child frame. */
 export function advance(frame: Frame, floor: number): Item | null {
-  const even = EVEN;
-  const levels = levelsIn(frame.balance) - EVEN_LEVELS;
-  let item = frame.cursor;
+  let from = frame.cursor;
   for (let branch = frame.branch; branch !== null;) {
-    const { shelf, rest } = branch;
-    const hoped = frame.balance + rest.room;
-    const scoreWanted = floor - frame.merit - levels - rest.score;
-    if (
-      ((hoped + shelf.room) & even) === even &&
-      shelf.score >= scoreWanted &&
-      levels + shelf.levels + rest.levels >= 0
-    ) {
-      for (; item !== null; item = item.next) {
-        if (((hoped + item.mostRoom) & even) !== even || item.mostScore < scoreWanted) continue;
-        let room = item.slotRoom;
-        for (let grant = item.grants; grant !== null; grant = grant.next) {
-          const { goal } = grant;
-          if (goal.missing > 0)
-            room += (grant.points < goal.missing ? grant.points : goal.missing) * goal.room;
-        }
-        if (((hoped + room) & even) !== even) continue;
-        const gained = levelsIn(room);
-        if (item.merit + gained < scoreWanted || levels + gained + rest.levels < 0) continue;
-        const merit = frame.merit + item.merit;
-        if (merit + rest.merit + openLevels(hoped + room) < floor) continue;
-
-        const child = frame.child!;
-        child.balance = frame.balance + room;
-        child.merit = merit;
-        child.branch = rest.first;
-        child.cursor = rest.first && rest.first.shelf.first;
-        frame.branch = branch;
-        frame.cursor = item.next;
-        return (frame.item = item);
-      }
+    const item = from && firstHopeful(frame, from, branch, floor);
+    if (item !== null) {
+      frame.branch = branch;
+      frame.cursor = item.next;
+      return (frame.item = item);
     }
-    branch = branch.next;
-    item = branch && branch.shelf.first;
+    branch = branch.other;
+    from = branch && branch.shelf.first;
   }
   return null;
 }
@@ -80,7 +105,10 @@ function linkFrames(parent: Frame | null, count: number): Frame {
     parent,
     child: null,
     balance: 0,
-    merit: 0,
+    spare: 0,
+    earned: 0,
+    unfilled: 0,
+    bound: 0,
     branch: null,
     cursor: null,
     item: null,
@@ -95,6 +123,7 @@ export function* walk(goals: Goals, start: Stage, purpose: Purpose): Work {
   // Five parts, the charm, and a last frame for the totals.
   let frame = linkFrames(null, 7);
   frame.balance = EVEN - goals.room;
+  frame.spare = -levelsIn(goals.room);
   frame.branch = start.first;
   frame.cursor = start.first!.shelf.first;
 

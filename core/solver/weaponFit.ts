@@ -16,12 +16,17 @@ export type WeaponFit = {
 type Jewel = { decoration: Decoration; room: number; grants: Grant | null };
 
 export const MOST_POINTS_IN_A_SLOT = 4;
+export const MOST_SKILLS_IN_A_SLOT = 2;
+
+/** False if so many slots plainly cannot give so many points of so many skills. */
+export const mightHold = (slots: number, points: number, skills: number): boolean =>
+  points <= slots * MOST_POINTS_IN_A_SLOT && skills <= slots * MOST_SKILLS_IN_A_SLOT;
 
 function weaponGrants(goals: Goals, skills: readonly SkillLevel[]): Grant | null {
   let grants: Grant | null = null;
   for (const { skillId, level } of skills) {
     const goal = goals.bySkillId.get(skillId);
-    if (goal?.category === 'weapon') grants = { goal, points: Math.min(level, goal.points), next: grants };
+    if (goal?.category === 'weapon') grants = { goal, points: Math.min(level, goal.points), more: grants };
   }
   return grants;
 }
@@ -33,7 +38,7 @@ function jewelsFor(game: Game, goals: Goals, goal: Goal): Jewel[] {
   for (const decoration of game.decorationsBySkillId.get(goal.skillId) ?? []) {
     const grants = weaponGrants(goals, decoration.skills);
     let key = 0;
-    for (let grant = grants; grant !== null; grant = grant.next) key = keyWith(key, grant.goal, grant.points);
+    for (let grant = grants; grant !== null; grant = grant.more) key = keyWith(key, grant.goal, grant.points);
     const rival = byEffect.get(key);
     if (!rival || cost(decoration) < cost(rival.decoration)) {
       byEffect.set(key, { decoration, room: ROOM_BY_LEVEL[decoration.slotLevel], grants });
@@ -56,16 +61,18 @@ export function weaponFitter(game: Game, goals: Goals, weaponSlots: readonly num
   function fit(balance: number): WeaponFit | null {
     let state = 0;
     let total = 0;
+    let skills = 0;
     let unmet: Goal | undefined;
     for (const goal of weaponGoals) {
       state *= goal.points + 1;
       if (goal.missing <= 0) continue;
       state += goal.missing;
       total += goal.missing;
+      skills++;
       unmet = goal;
     }
     if (!unmet) return { balance, open: openLevels(balance), decoration: null, rest: null };
-    if (total > slotsLeft(balance) * MOST_POINTS_IN_A_SLOT) return null;
+    if (!mightHold(slotsLeft(balance), total, skills)) return null;
 
     const key = state * 512 + balanceKey(balance);
     let best = known.get(key);

@@ -1,18 +1,10 @@
-import type { ArmorPiece } from '../game/types';
-import { asWorn } from '../sets/gear';
-import type { SearchQuery } from '../sets/query';
 import type { Goals } from './goals';
 import { itemOf, type Item } from './items';
 import type { Work } from './pacing';
 import type { ArmorEffect } from './rollOffers';
-import { measureShelf, shelve, type Shelf } from './shelves';
-import { measureStage, planStages } from './stages';
+import { createShelving, measureShelf, type Shelf } from './shelves';
+import { measureStage, type Stage } from './stages';
 import { advance, walk, type Frame, type Purpose } from './walk';
-import type { Wardrobe } from './wardrobes';
-
-/** Defense has no say in whether a build is possible, so far fewer pieces are unbeaten. */
-const shelvePieces = (goals: Goals, query: SearchQuery, pieces: ArmorPiece[]) =>
-  shelve(pieces.map((piece) => itemOf(goals, piece, piece.skills, asWorn(piece, query).slots, 0)));
 
 /** Few effects beat one another, so comparing thousands of them costs more than it saves. */
 function prepend<Source>(first: Item<Source> | null, item: Item<Source>): Item<Source> {
@@ -20,13 +12,10 @@ function prepend<Source>(first: Item<Source> | null, item: Item<Source>): Item<S
   return item;
 }
 
-/** What is beaten for some goals stays beaten when they are lowered, so it can be dropped once. */
-export function unbeatenPieces(goals: Goals, query: SearchQuery, pieces: ArmorPiece[]): ArmorPiece[] {
-  const unbeaten: ArmorPiece[] = [];
-  for (const shelf of shelvePieces(goals, query, pieces)) {
-    for (let item = shelf.first; item !== null; item = item.next) unbeaten.push(item.source);
-  }
-  return unbeaten;
+export function shelveEffects(goals: Goals, effects: ArmorEffect[]): Shelf<ArmorEffect>[] {
+  const shelving = createShelving<ArmorEffect>(prepend);
+  for (const effect of effects) shelving.add(itemOf(goals, effect, effect.skills, effect.slots, 0));
+  return shelving.finish();
 }
 
 function keepOnlyDoubtful(shelf: Shelf<ArmorEffect>, working: Set<ArmorEffect>): void {
@@ -40,38 +29,41 @@ function keepOnlyDoubtful(shelf: Shelf<ArmorEffect>, working: Set<ArmorEffect>):
   measureShelf(shelf);
 }
 
-/** Adds to `working` each effect that completes the goals with some armor, in one pass, up to `enough` of them. */
-export function* findWorkingEffects(
+/** Whether any armor and effect of these stages meet the goals. */
+export function* anyEffectWorks(goals: Goals, stages: Stage[]): Work<boolean> {
+  const purpose: Purpose = {
+    floor: 0,
+    visit(frame: Frame) {
+      if (advance(frame, 0)) purpose.floor = Infinity;
+      return false;
+    },
+  };
+  if (stages.length > 0) yield* walk(goals, stages[stages.length - 1], purpose);
+  return purpose.floor > 0;
+}
+
+/** Moves each effect that meets the goals with some armor from its shelf to `working`, in one walk. */
+export function* takeWorkingEffects(
   goals: Goals,
-  query: SearchQuery,
-  wardrobes: Wardrobe[],
-  effects: ArmorEffect[],
+  stages: Stage[],
+  shelves: Shelf<ArmorEffect>[],
   working: Set<ArmorEffect>,
-  enough = effects.length,
 ): Work {
-  const charmShelves = shelve(
-    effects.map((effect) => itemOf(goals, effect, effect.skills, effect.slots, 0)),
-    prepend,
-  );
-  for (const wardrobe of wardrobes) {
-    if (working.size >= enough) return;
-    const parts = wardrobe.map((pieces) => shelvePieces(goals, query, pieces));
-    yield;
-    const stages = yield* planStages(goals.all, [...parts, charmShelves]);
-    const purpose: Purpose = {
-      floor: 0,
-      visit(frame: Frame) {
-        const before = working.size;
-        while (working.size < enough && advance(frame, 0)) working.add(frame.item!.source as ArmorEffect);
-        if (working.size >= enough) purpose.floor = Infinity;
-        else if (working.size > before) {
-          // The charms still in doubt are weaker, so the bounds tighten.
-          for (const shelf of charmShelves) keepOnlyDoubtful(shelf, working);
-          stages.forEach(measureStage);
-        }
-        return false;
-      },
-    };
-    if (stages.length > 0) yield* walk(goals, stages[stages.length - 1], purpose);
-  }
+  const purpose: Purpose = {
+    floor: 0,
+    visit(frame: Frame) {
+      const thinned = new Set<Shelf<ArmorEffect>>();
+      while (advance(frame, 0)) {
+        working.add(frame.item!.source as ArmorEffect);
+        thinned.add(frame.branch!.shelf as Shelf<ArmorEffect>);
+      }
+      if (thinned.size === 0) return false;
+      // The charms still in doubt are weaker, so the bounds tighten.
+      for (const shelf of thinned) keepOnlyDoubtful(shelf, working);
+      stages.forEach(measureStage);
+      if (shelves.every((shelf) => shelf.first === null)) purpose.floor = Infinity;
+      return false;
+    },
+  };
+  if (stages.length > 0) yield* walk(goals, stages[stages.length - 1], purpose);
 }
