@@ -16,3 +16,7 @@ export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) =
   }
   return groups;
 }
+
+/** Sorts from low to high by a number that takes few values. Unlike Hermes's sort, it keeps the order of ties. */
+export const sortedByTier = <Item>(items: readonly Item[], tierOf: (item: Item) => number): Item[] =>
+  ([] as Item[]).concat(...[...groupBy(items, tierOf)].sort(([a], [b]) => a - b).map(([, tier]) => tier));

@@ -1,8 +1,10 @@
 // Charms described only by what a build wants of them. The other skills may be anything.
 import type { Game } from '../game/indexGame';
+import { levelIn } from '../game/skills';
 import { slotsCover } from '../game/slots';
 import type { CharmRoll, CharmTraits, SkillLevel } from '../game/types';
 import { sum } from '../lists';
+import { remembering } from '../remembering';
 import { positionsOf } from './rolls';
 
 /** Every way to take at most one of the allowed entries from each position, with no skill twice. */
@@ -49,7 +51,7 @@ function placements(
 }
 
 /** How many outcomes of the roll tables would satisfy a wanted charm. */
-export function satisfyingRolls(game: Game, wanted: CharmTraits): number {
+function satisfyingRolls(game: Game, wanted: CharmTraits): number {
   const wantedIds = wanted.skills.map((skill) => skill.skillId);
   const counts = game.charmRolls
     .filter((roll) => roll.rarity === wanted.rarity)
@@ -73,6 +75,20 @@ export function satisfyingRolls(game: Game, wanted: CharmTraits): number {
       return patterns.length * sum(fillings);
     });
   return sum(counts);
+}
+
+/** Counts satisfying rolls, once for all charms that differ only in skills that the groups treat alike. */
+export function rollCounter(game: Game): (wanted: CharmTraits) => number {
+  const counts = new Map<string, number>();
+  /** For each group: 0 if it lacks the skill, 1 if it gives enough of it, and a fraction otherwise. */
+  const profileOf = remembering(({ skillId, level }: SkillLevel) =>
+    game.charmGroups.map(({ skills }) => Math.min(levelIn(skills, skillId), level) / level).join(),
+  );
+  return (wanted) => {
+    const key = `${wanted.rarity}|${wanted.slots}|${wanted.weaponSlots}|${wanted.skills.map(profileOf).join('|')}`;
+    if (!counts.has(key)) counts.set(key, satisfyingRolls(game, wanted));
+    return counts.get(key)!;
+  };
 }
 
 /** One whole charm of a roll that has exactly the wanted skill levels. */

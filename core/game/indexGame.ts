@@ -1,4 +1,4 @@
-import { groupBy } from '../lists';
+import { groupBy, sortedByTier } from '../lists';
 import { ARMOR_PARTS, type ArmorPiece, type Decoration, type GameTables } from './types';
 
 const byId = <Row extends { id: string }>(rows: Row[]): ReadonlyMap<string, Row> =>
@@ -15,8 +15,7 @@ function bySkillId(decorations: Decoration[]): ReadonlyMap<string, Decoration[]>
 
 /** Pieces that can be worn together, by part and from the highest defense down: the ordinary ones, and each full set. */
 function wardrobes(armor: ArmorPiece[], defenseOf: (piece: ArmorPiece) => number): ArmorPiece[][][] {
-  const tiers = [...groupBy(armor, defenseOf)].sort(([a], [b]) => b - a);
-  const sorted = tiers.flatMap(([, pieces]) => pieces);
+  const sorted = sortedByTier(armor, (piece) => -defenseOf(piece));
   return [...groupBy(sorted, (piece) => piece.fullSetId).values()].map((pieces) => {
     const byPart = groupBy(pieces, (piece) => piece.part);
     return ARMOR_PARTS.map((part) => byPart.get(part) ?? []);

@@ -1,4 +1,5 @@
 import type { SkillLevel } from '../game/types';
+import { sortedByTier } from '../lists';
 import type { Work } from './pacing';
 import type { Trial } from './trial';
 
@@ -24,7 +25,7 @@ export function* findBlockers(skills: SkillLevel[], trial: Trial): Work<SkillLev
 export function* findConflict(skills: SkillLevel[], wholeTrial: Trial): Work<string[]> {
   const needed: SkillLevel[] = [];
   // Dropping the lowest levels first leaves few, demanding skills.
-  let doubtful = [...skills].sort((a, b) => a.level - b.level || skills.indexOf(a) - skills.indexOf(b));
+  let doubtful = sortedByTier(skills, (skill) => skill.level);
   let trial = wholeTrial;
   // Each drop takes a new trial, so skills go in runs that double while the build stays impossible.
   let run = Math.ceil(skills.length / 2);

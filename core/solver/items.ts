@@ -99,11 +99,14 @@ function fileUnder<Source>(winner: Item<Source>, loser: Item<Source>): void {
 /** Adds an item to a list of unbeaten ones, best first. Whichever is beaten is filed under the winner. */
 export function insertItem<Source>(first: Item<Source> | null, item: Item<Source>): Item<Source> {
   const { merit, mostScore } = item;
-  const lessItsRoom = EVEN - item.mostRoom;
+  const even = EVEN;
+  // Comparing rooms first rules out most pairs without a call.
+  const lessItsRoom = even - item.mostRoom;
+  const plusItsRoom = even + item.mostRoom;
   let before: Item<Source> | null = null;
   let after = first;
   for (; after !== null && after.mostScore >= mostScore; after = after.next) {
-    if (((after.mostRoom + lessItsRoom) & EVEN) === EVEN && after.merit >= merit && beats(after, item)) {
+    if (((after.mostRoom + lessItsRoom) & even) === even && after.merit >= merit && beats(after, item)) {
       fileUnder(after, item);
       return first!;
     }
@@ -112,7 +115,8 @@ export function insertItem<Source>(first: Item<Source> | null, item: Item<Source
   let last = item;
   while (after !== null) {
     const { next } = after;
-    if (merit >= after.merit && beats(item, after)) fileUnder(item, after);
+    if (((plusItsRoom - after.mostRoom) & even) === even && merit >= after.merit && beats(item, after))
+      fileUnder(item, after);
     else last = last.next = after;
     after = next;
   }

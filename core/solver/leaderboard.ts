@@ -43,6 +43,7 @@ export function createLeaderboard() {
 
   const board = {
     floor: 0,
+    stepsToAYield: 48,
 
     /** From the last place up. */
     entries(): Entry[] {

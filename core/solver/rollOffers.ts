@@ -11,12 +11,15 @@ import { mightHold, type WeaponFitter } from './weaponFit';
 /** What a charm does for the armor's side. */
 export type ArmorEffect = { skills: SkillLevel[]; slots: number[] };
 
+/** Picks of armor skills that all come with the same slots. */
+export type EffectList = { picks: SkillLevel[][]; slots: number[]; effects: ArmorEffect[] };
+
 /** A roll and slot pattern: any of its weapon picks goes with any of its armor effects. */
 export type Offer = {
   roll: CharmRoll;
   pattern: SlotPattern;
   weaponPicks: SkillLevel[][];
-  effects: ArmorEffect[];
+  armor: EffectList;
 };
 
 const PICKS_TO_A_YIELD = 64;
@@ -34,9 +37,9 @@ export function rollOffers(game: Game, goals: Goals, weaponSlots: number[], fitW
     const mostPoints = sum(positions.map((entries) => Math.max(...entries.map(({ level }) => level))));
     let picks: SkillLevel[][] | undefined;
     const picksOf = () => (picks ??= picksFrom(positions));
-    const effectsWith = remembering((slotKey) => {
+    const effectsWith = remembering((slotKey): EffectList => {
       const slots = [...slotKey].map(Number);
-      return picksOf().map((skills): ArmorEffect => ({ skills, slots }));
+      return { picks: picksOf(), slots, effects: picksOf().map((skills) => ({ skills, slots })) };
     });
     return { groupIds, mostSkills: positions.length, mostPoints, picksOf, effectsWith };
   });
@@ -74,7 +77,7 @@ export function rollOffers(game: Game, goals: Goals, weaponSlots: number[], fitW
           fittingPicks(weaponSide, pattern.weaponSlots, enoughPicks),
         );
         if (weaponPicks.length > 0)
-          offers.push({ roll, pattern, weaponPicks, effects: armorSide.effectsWith(pattern.slots.join('')) });
+          offers.push({ roll, pattern, weaponPicks, armor: armorSide.effectsWith(pattern.slots.join('')) });
       }
       yield;
     }

@@ -31,16 +31,16 @@ export function* setUpTrial(game: Game, query: SearchQuery, wardrobes: ArmorPiec
   for (const wardrobe of wardrobes) racks.push(yield* rackOf(goals, query, wardrobe));
 
   // The charms depend only on the weapon's goals, and the stages on those and the others without a decoration.
-  const charmsOnce = rememberingWork<{ shelves: Shelf[] }>();
+  const charmsOnce = rememberingWork<Shelf[]>();
   const stagesOnce = rememberingWork<Stage[]>();
   const missingOf = (counts: (goal: Goal) => boolean) =>
     `${goals.all.filter(counts).map((goal) => goal.missing)}`;
 
   function* isPossible(): Work<boolean> {
     yield;
-    const { shelves } = yield* charmsOnce(
+    const shelves = yield* charmsOnce(
       missingOf((goal) => goal.category === 'weapon'),
-      () => charms.suitingWeapon(1),
+      charms.strongest,
     );
     if (shelves.length === 0) return false;
     const missing = missingOf((goal) => goal.pointRoom === 0);
@@ -62,7 +62,7 @@ export function* setUpTrial(game: Game, query: SearchQuery, wardrobes: ArmorPiec
   }
 
   function* findWorking() {
-    const { offers, shelves } = yield* charms.suitingWeapon(Infinity);
+    const { offers, shelves } = yield* charms.all();
     const working = new Set<ArmorEffect>();
     for (const rack of racks) {
       if (shelves.every((shelf) => shelf.first === null)) break;

@@ -30,11 +30,12 @@ export type Frame = {
 export type Purpose = {
   /** The lowest score of interest. Raising it to Infinity ends the walk. */
   floor: number;
+  /** Fewer where a visit has thousands of charms to try. */
+  stepsToAYield: number;
   /** Tries the charms on five pieces. Returns whether the pieces that these beat are worth trying too. */
   visit(charmFrame: Frame): boolean;
 };
 
-const STEPS_TO_A_YIELD = 32;
 const EVEN_LEVELS = levelsIn(EVEN);
 
 /** Puts the totals with this item in the child frame, if some choice of the rest could then reach the floor. */
@@ -137,7 +138,7 @@ export function* walk(goals: Goals, start: Stage, purpose: Purpose): Work {
         addPoints(item.grants, 1);
         frame = frame.child!;
         frame.succeeded = false;
-        if (steps >= STEPS_TO_A_YIELD) {
+        if (steps >= purpose.stepsToAYield) {
           steps = 0;
           yield;
         }

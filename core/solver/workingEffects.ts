@@ -6,6 +6,8 @@ import { createShelving, measureShelf, type Shelf } from './shelves';
 import { measureStage, type Stage } from './stages';
 import { advance, walk, type Frame, type Purpose } from './walk';
 
+const STEPS_TO_A_YIELD = 8;
+
 /** Few effects beat one another, so comparing thousands of them costs more than it saves. */
 function prepend<Source>(first: Item<Source> | null, item: Item<Source>): Item<Source> {
   item.next = first;
@@ -33,6 +35,7 @@ function keepOnlyDoubtful(shelf: Shelf<ArmorEffect>, working: Set<ArmorEffect>):
 export function* anyEffectWorks(goals: Goals, stages: Stage[]): Work<boolean> {
   const purpose: Purpose = {
     floor: 0,
+    stepsToAYield: STEPS_TO_A_YIELD,
     visit(frame: Frame) {
       if (advance(frame, 0)) purpose.floor = Infinity;
       return false;
@@ -51,6 +54,7 @@ export function* takeWorkingEffects(
 ): Work {
   const purpose: Purpose = {
     floor: 0,
+    stepsToAYield: STEPS_TO_A_YIELD,
     visit(frame: Frame) {
       const thinned = new Set<Shelf<ArmorEffect>>();
       while (advance(frame, 0)) {
