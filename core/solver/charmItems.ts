@@ -12,13 +12,13 @@ const CHARMS_TO_A_YIELD = 256;
 /** Equal for charms that do the same for these goals. */
 function effectKey({ bySkillId }: Goals, { skills, slots, weaponSlots }: OwnedCharm): number {
   let key = 0;
-  for (const { skillId, level } of skills) {
-    const goal = bySkillId.get(skillId);
-    if (goal !== undefined) key = keyWith(key, goal, level < goal.points ? level : goal.points);
+  for (let at = 0; at < skills.length; at++) {
+    const goal = bySkillId.get(skills[at].skillId);
+    if (goal !== undefined) key = keyWith(key, goal, Math.min(skills[at].level, goal.points));
   }
   let slotKey = 0;
-  for (const level of slots) slotKey = slotKey * 8 + level;
-  for (const level of weaponSlots) slotKey = slotKey * 8 + 4 + level;
+  for (let at = 0; at < slots.length; at++) slotKey = slotKey * 8 + slots[at];
+  for (let at = 0; at < weaponSlots.length; at++) slotKey = slotKey * 8 + 4 + weaponSlots[at];
   return key * (1 << 18) + slotKey;
 }
 

@@ -33,6 +33,11 @@ function expectWearable(game, query, set) {
   }
 }
 
+function expectTiesInOrder(game, query, sets) {
+  const keys = sets.map((set) => [...rankOf(set), activeSkills(game, query, set).length]);
+  expect(keys).toEqual(keys.toSorted((a, b) => b[0] - a[0] || b[1] - a[1] || b[2] - a[2]));
+}
+
 test('on small games the results are the true best 50, each wearable as given', async () => {
   let fullLists = 0;
   await fc.assert(
@@ -43,6 +48,7 @@ test('on small games the results are the true best 50, each wearable as given', 
       const allowed = new Set(outfits(game, query).map((pieces) => `${pieces.map((piece) => piece.id)}`));
       expect(sets.filter((set) => !allowed.delete(`${set.pieceIds}`))).toEqual([]);
       for (const set of sets) expectWearable(game, query, set);
+      expectTiesInOrder(game, query, sets);
       if (sets.length === 50) fullLists++;
     }),
     { numRuns: 80 },
@@ -56,15 +62,10 @@ const ENDGAME = queryFor(
 );
 
 test('ties are listed by the number of active skills, most first', async () => {
-  const { sets } = await findSets(
-    wilds,
-    queryFor({ 'attack-boost': 3 }, { weaponSlots: [3, 1] }),
-    [],
-    fakePacing(),
-  );
-  const keys = sets.map((set) => [...rankOf(set), activeSkills(wilds, queryFor({}), set).length]);
-  expect(keys).toEqual(keys.toSorted((a, b) => b[0] - a[0] || b[1] - a[1] || b[2] - a[2]));
-  expect(new Set(keys.map(([, , skills]) => skills)).size).toBeGreaterThan(1);
+  const query = queryFor({ 'attack-boost': 3 }, { weaponSlots: [3, 1] });
+  const { sets } = await findSets(wilds, query, [], fakePacing());
+  expectTiesInOrder(wilds, query, sets);
+  expect(new Set(sets.map((set) => activeSkills(wilds, query, set).length)).size).toBeGreaterThan(1);
 });
 
 test('slicing changes no result, and reports rising progress', async () => {

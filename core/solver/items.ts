@@ -1,6 +1,7 @@
 import type { SkillLevel } from '../game/types';
 import type { Goal, Goals } from './goals';
 import { EVEN, levelsIn, roomOf } from './room';
+import type { Share } from './skillTally';
 
 // Lists on the hot path are linked, because Hermes reads a field several times faster than an array element.
 // It remembers where a field is by function and name, so types that meet in a loop name their fields apart.
@@ -32,6 +33,8 @@ export type Item<Source = unknown> = {
   /** Items that can do no better than this one, until `afterSuccess` links them in as `weaker`. */
   beaten: Item<Source> | null;
   weaker: Item<Source> | null;
+  /** All of its skills, once a result has needed them. */
+  shares: Share | null;
 };
 
 /** Extends a key by one goal's points. Five of them fit in a number. */
@@ -76,6 +79,7 @@ export function itemOf<Source>(
     next: null,
     beaten: null,
     weaker: null,
+    shares: null,
   };
 }
 

@@ -45,11 +45,11 @@ export function createLeaderboard() {
     floor: 0,
     stepsToAYield: 48,
 
-    /** From the last place up. */
+    /** From the first place down. */
     entries(): Entry[] {
       const entries: Entry[] = [];
       for (let entry = bottom.above; entry !== null; entry = entry.above) entries.push(entry);
-      return entries;
+      return entries.reverse();
     },
 
     /** Takes sets from score `least` up to just below `settled`. False if none of those could enter. */
@@ -65,7 +65,7 @@ export function createLeaderboard() {
       if (charm === null) return false;
       // With nothing left to choose the bound is the score, so each charm found is better than the last.
       const totals = frame.child!;
-      while (advance(frame, totals.bound + 1)) charm = frame.item;
+      while (totals.bound < frame.bound && advance(frame, totals.bound + 1)) charm = frame.item;
       const { bound: score, balance } = totals;
       if (score < settledScore)
         enter({ score, balance, pieces: piecesBefore(frame), charm, above: null } as Entry);

@@ -116,3 +116,18 @@ test('the likelier charm comes first among those with as many skills and the sam
     [1, 1],
   ]);
 });
+
+test('of 50 skills at their highest, the conflict is impossible and can spare none', async () => {
+  const skills = wilds.skills
+    .filter((_, at) => at % 3 === 0)
+    .slice(0, 50)
+    .map(({ id, maxLevel }) => ({ skillId: id, level: maxLevel }));
+  const lookUp = (some) =>
+    lookUpCharms(wilds, queryFor({}, { skills: some, weaponSlots: [3, 3, 3] }), fakePacing());
+  const { blockers, conflictIds } = await lookUp(skills);
+  expect(blockers).toEqual([]);
+
+  const conflict = await lookUp(skills.filter(({ skillId }) => conflictIds.includes(skillId)));
+  expect(conflict.blockers.map(({ skillId }) => skillId).sort()).toEqual(conflictIds.toSorted());
+  expect(conflictIds.length).toBeGreaterThan(1);
+});

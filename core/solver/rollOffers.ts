@@ -1,4 +1,4 @@
-// The 1.6 million random charms, reduced to the few hundred that differ for a query.
+// The 1.6 million random charms, reduced to those that differ for a query.
 import { picksFrom } from '../charms/wanted';
 import type { Game } from '../game/indexGame';
 import type { CharmRoll, SkillLevel, SlotPattern } from '../game/types';

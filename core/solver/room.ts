@@ -14,7 +14,7 @@ export const fits = (balance: number): boolean => (balance & EVEN) === EVEN;
 
 export function roomOf(slots: readonly number[]): number {
   let room = 0;
-  for (const level of slots) room += ROOM_BY_LEVEL[level];
+  for (let at = 0; at < slots.length; at++) room += ROOM_BY_LEVEL[slots[at]];
   return room;
 }
 
@@ -44,12 +44,8 @@ export function openLevels(balance: number): number {
 
 /** The open slots themselves, from high to low. */
 export function openSlots(balance: number): number[] {
-  const open: number[] = [];
-  for (let level = 3, left = balance; level > 0;) {
-    if (fits(left - ROOM_BY_LEVEL[level])) {
-      open.push(level);
-      left -= ROOM_BY_LEVEL[level];
-    } else level--;
-  }
-  return open;
+  const any = balance & 511;
+  const twoOrMore = Math.min(any, (balance >> 10) & 511);
+  const threes = Math.min(twoOrMore, (balance >> 20) & 511);
+  return Array<number>(any).fill(3, 0, threes).fill(2, threes, twoOrMore).fill(1, twoOrMore);
 }

@@ -1,5 +1,6 @@
 // Goals without a decoration (bonuses, mostly) are settled here, once, in a graph of stages.
 // Any path through it meets them all, so the walk only has to count slots.
+import { groupBy } from '../lists';
 import type { Goal } from './goals';
 import { addPoints } from './items';
 import type { Work } from './pacing';
@@ -9,7 +10,6 @@ import { choiceOf, raiseBounds, type Bounds, type Shelf } from './shelves';
 export type Stage = Bounds & { first: Branch | null };
 export type Branch = { shelf: Shelf; rest: Stage; other: Branch | null };
 
-const FIXED_CATEGORIES = ['set', 'group', 'armor'] as const;
 const STAGES_TO_A_YIELD = 32;
 
 export function measureStage(stage: Stage): void {
@@ -48,10 +48,11 @@ function reachOf(parts: Shelf[][], category: string): number[] {
 
 /** The stages from which all goals can be met, each before any that leads to it. The last is the start. */
 export function* planStages(goals: Goal[], parts: Shelf[][]): Work<Stage[]> {
-  const categories = FIXED_CATEGORIES.map((category) => ({
-    goals: goals.filter((goal) => goal.pointRoom === 0 && goal.category === category),
+  const fixedGoals = goals.filter((goal) => goal.pointRoom === 0 && goal.category !== 'weapon');
+  const categories = [...groupBy(fixedGoals, (goal) => goal.category)].map(([category, its]) => ({
+    goals: its,
     reach: reachOf(parts, category),
-  })).filter((category) => category.goals.length > 0);
+  }));
   const known = new Map<number, Stage | null>();
   const stages: Stage[] = [];
 

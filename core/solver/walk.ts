@@ -135,7 +135,7 @@ export function* walk(goals: Goals, start: Stage, purpose: Purpose): Work {
     } else {
       const item = advance(frame, purpose.floor);
       if (item !== null) {
-        addPoints(item.grants, 1);
+        if (item.grants !== null) addPoints(item.grants, 1);
         frame = frame.child!;
         frame.succeeded = false;
         if (steps >= purpose.stepsToAYield) {
@@ -148,10 +148,11 @@ export function* walk(goals: Goals, start: Stage, purpose: Purpose): Work {
     }
     if (frame.parent === null) return;
     frame = frame.parent;
-    addPoints(frame.item!.grants, -1);
+    const worn = frame.item!;
+    if (worn.grants !== null) addPoints(worn.grants, -1);
     if (succeeded) {
       frame.succeeded = true;
-      frame.cursor = afterSuccess(frame.item!);
+      frame.cursor = afterSuccess(worn);
     }
   }
 }
