@@ -100,7 +100,7 @@ test('on small games the suggestions, forged charms, blockers and conflicts are 
 test('a lookup cut short never claims that no charm exists', async () => {
   const query = queryFor({ 'attack-boost': 3, burst: 5 });
   const outcomes = [];
-  for (let tickMs = 3000; tickMs > 10; tickMs *= 0.7)
+  for (let tickMs = 3000; tickMs > 1; tickMs *= 0.7)
     outcomes.push(await lookUpCharms(wilds, query, fakePacing(tickMs)));
   expect(outcomes[0].complete).toBe(false);
   expect(outcomes.at(-1).suggestions).not.toEqual([]);
