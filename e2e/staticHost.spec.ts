@@ -2,9 +2,11 @@ import { once } from 'node:events';
 import fs from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
+import { spokenCharm } from '@/components/charms/spokenCharm';
+import { ATTACK_CHARM } from '@/testing/scanCharms';
 import { EASY_QUERY } from '@/testing/searchQueries';
 import { expect, openTab, tap } from './fixtures';
-import { test as base } from './scanSteps';
+import { scanOne, test as base } from './scanSteps';
 import { runSearch } from './searchSteps';
 import { seedStorage } from './storedData';
 
@@ -33,7 +35,8 @@ const test = base.extend({
 const loadedFonts = (page) =>
   page.evaluate(() => [...document.fonts].filter(({ status }) => status === 'loaded').length);
 
-test('the export runs from a sub-folder of a plain static server', async ({ page, address }) => {
+test('the export runs from a sub-folder of a plain static server', async ({ page, address, film }) => {
+  await film(ATTACK_CHARM);
   await seedStorage(page, { query: EASY_QUERY });
   await page.goto(address);
   await runSearch(page);
@@ -44,4 +47,5 @@ test('the export runs from a sub-folder of a plain static server', async ({ page
   await expect(page.getByText('1 / 10')).toBeVisible();
   // Inter in three weights, and the icons.
   expect(await loadedFonts(page)).toBe(4);
+  await scanOne(page, spokenCharm(ATTACK_CHARM));
 });

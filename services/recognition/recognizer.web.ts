@@ -15,7 +15,7 @@ function restart(language: GameLanguage): void {
 
 const readLines = (request: ReaderRequest): Promise<TextLine[]> =>
   new Promise((resolve, reject) => {
-    const worker = workers.get(request.language) ?? new Worker(`/${ENGINE_FOLDER}/${READER_SCRIPT}`);
+    const worker = workers.get(request.language) ?? new Worker(`${ENGINE_FOLDER}/${READER_SCRIPT}`);
     workers.set(request.language, worker);
     worker.onerror = (event) => {
       event.preventDefault();
