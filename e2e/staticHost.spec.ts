@@ -38,6 +38,8 @@ const loadedFonts = (page) =>
 test('the export runs from a sub-folder of a plain static server', async ({ page, address, film }) => {
   await film(ATTACK_CHARM);
   await seedStorage(page, { query: EASY_QUERY });
+  // Over plain HTTP, only localhost has it.
+  await page.addInitScript(() => delete Crypto.prototype.randomUUID);
   await page.goto(address);
   await runSearch(page);
   await tap(page, 'Save set 1');

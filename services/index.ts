@@ -1,15 +1,15 @@
-import { randomUUID } from 'expo-crypto';
 import { createAdSupply } from './ads/adSupply';
 import { deviceAds } from './ads/deviceAds';
 import { deviceBilling } from './billing/deviceBilling';
 import { deviceClock } from './clock';
 import { lightTap } from './haptics';
+import { newId } from './newId';
 import { sharePromo } from './share/sharePromo';
 import { deviceStorage } from './storage/keyValueStore';
 
 export const deviceServices = {
   clock: deviceClock,
-  newId: (): string => randomUUID(),
+  newId,
   lightTap,
   storage: deviceStorage,
   ads: createAdSupply(deviceAds, deviceClock),
