@@ -1,5 +1,6 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Under the name MD3LightTheme, it would bring all of Paper into the bundle.
+import { configureFonts, DefaultTheme as MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import { palette, typeface } from './tokens';
 
 const { accent, accentTint, paper, ground, ink, inkMuted, hairline, outline, danger, scrim } = palette;

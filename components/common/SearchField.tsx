@@ -22,7 +22,7 @@ export function SearchField({ label, value, onChange }: Props) {
       autoCapitalize="none"
       icon={() => <Icon name="search-outline" size={20} />}
       searchAccessibilityLabel={`${label} field`}
-      // Never shown, but the default would fetch a second icon font.
+      // Never shown, but the default needs Paper's own icons, which are not bundled.
       clearIcon={() => null}
       right={() =>
         value !== '' && <IconAction icon="close-circle" label="Clear search" onPress={() => onChange('')} />
