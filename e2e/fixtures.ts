@@ -17,6 +17,10 @@ export const test = base.extend({
         return route.abort();
       },
     );
+    await context.routeWebSocket(
+      (url) => !isLocal(url),
+      (socket) => void faults.push(`socket to ${socket.url()}`),
+    );
     await runTest(page);
     expect(faults).toEqual([]);
   },
