@@ -7,8 +7,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { DoubleTapShield } from '@/components/common/DoubleTapShield';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { NoticeTimer } from '@/components/common/NoticeTimer';
+import { shieldLastTap } from '@/hooks/useDoubleTapShield';
 import { deviceServices } from '@/services';
 import { createStore } from '@/store';
 import { bundledFonts } from '@/theme/fonts';
@@ -28,21 +30,27 @@ export function GearSearchApp() {
   const [store] = useState(() => createStore(deviceServices));
   const [fontsLoaded, fontError] = useFonts(bundledFonts);
   return (
-    <GestureHandlerRootView style={styles.phone}>
-      <StatusBar style="dark" />
-      <SafeAreaProvider>
-        <Provider store={store}>
-          <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-            <PaperProvider theme={paperTheme} settings={paperSettings}>
-              <StorageGate>
-                <AdLayer>{(fontsLoaded || fontError) && <RootStack />}</AdLayer>
-              </StorageGate>
-              <NoticeTimer />
-            </PaperProvider>
-          </NavigationContainer>
-        </Provider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <DoubleTapShield>
+      <GestureHandlerRootView style={styles.phone}>
+        <StatusBar style="dark" />
+        <SafeAreaProvider>
+          <Provider store={store}>
+            <NavigationContainer
+              theme={navigationTheme}
+              documentTitle={{ enabled: false }}
+              onStateChange={shieldLastTap}
+            >
+              <PaperProvider theme={paperTheme} settings={paperSettings}>
+                <StorageGate>
+                  <AdLayer>{(fontsLoaded || fontError) && <RootStack />}</AdLayer>
+                </StorageGate>
+                <NoticeTimer />
+              </PaperProvider>
+            </NavigationContainer>
+          </Provider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </DoubleTapShield>
   );
 }
 

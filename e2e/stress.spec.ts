@@ -162,3 +162,39 @@ test.describe('two taps act once', () => {
     await expectStoredCount(page, 'charms', 2);
   });
 });
+
+test('the second half of a double tap does not reach the next screen or dialog', async ({ page }) => {
+  await seedStorage(page, { query: EASY_QUERY, savedSets: makeSavedSets(2) });
+  await launch(page);
+
+  async function doubleTap(name) {
+    await button(page, name).tap({ trial: true });
+    const { x, y, width, height } = await button(page, name).boundingBox();
+    const spot = [x + width / 2, y + height / 2];
+    // The screen redraws between the taps, but no time passes, however busy the machine is.
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+    await page.touchscreen.tap(...spot);
+    await page.touchscreen.tap(...spot);
+    await page.clock.resume();
+  }
+
+  await doubleTap('AD: hide ads');
+  await expectScreen(page, 'Hide Ads');
+  await doubleTap('Back');
+  await doubleTap('Add skill');
+  await expectScreen(page, 'Skills · 1 picked');
+  await doubleTap('Confirm');
+  await runSearch(page);
+  for (const rank of [1, 2]) await page.getByRole('checkbox', { name: `Pin set ${rank} to` }).click();
+  await doubleTap('Compare');
+  await doubleTap('Back');
+  await doubleTap('Back');
+
+  await openTab(page, 'My Sets');
+  await expect(page.getByText('2 / 10')).toBeVisible();
+  await doubleTap(/^Set 1/);
+  await doubleTap('Delete');
+  await doubleTap('Delete set');
+  await expectScreen(page, 'My Sets');
+  await expectStoredCount(page, 'savedSets', 1);
+});

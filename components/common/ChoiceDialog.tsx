@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useShieldAroundDialog } from '@/hooks/useDoubleTapShield';
 import { palette, radius, space } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { IconAction } from './IconAction';
@@ -11,6 +12,7 @@ import { Words } from './Words';
 type Props<Value> = ChoiceProps<Value> & { onClose: () => void };
 
 export function ChoiceDialog<Value>({ label, choices, value, onChange, onClose }: Props<Value>) {
+  useShieldAroundDialog();
   const choose = (choice: Choice<Value>) => {
     onChange(choice.value);
     onClose();

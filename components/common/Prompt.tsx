@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useShieldAroundDialog } from '@/hooks/useDoubleTapShield';
 import { radius, space } from '@/theme/tokens';
 import { ActionButton } from './ActionButton';
 import { Row } from './Row';
@@ -20,6 +21,7 @@ type Props = {
 /** A question in a dialog, shown for as long as it is rendered. */
 export function Prompt(props: Props) {
   const { title, confirmLabel, onConfirm, onCancel, cancelLabel = 'Cancel', destructive, children } = props;
+  useShieldAroundDialog();
   return (
     <Portal>
       <KeyboardAvoidingView behavior="height" style={StyleSheet.absoluteFill}>
