@@ -46,6 +46,9 @@ test.describe('with the camera denied', () => {
     await page.goto('/');
     await openScan(page);
     await expect(page.getByText('Scanning needs the camera')).toBeVisible();
+    // The screen looks once more by itself as it opens. This lets that end first.
+    await tap(page, 'Open Settings');
+    await expect(page.getByRole('alert')).toBeVisible();
     await context.grantPermissions(['camera']);
     await tap(page, 'Try again');
     await expect(scannedRow(page, ATTACK)).toBeChecked(WHILE_READING);
