@@ -18,6 +18,10 @@ test('every word must be found, each within one name', () => {
   expect(matcherFor('soulguts')(searchKey("Lord's Soul", 'Guts'))).toBe(false);
 });
 
+test.each(['공격', 'атака', 'هجوم'])('"%s" finds no name', (typed) => {
+  expect(matcherFor(typed)(searchKey('Attack Boost', '攻撃'))).toBe(false);
+});
+
 test('a Japanese name finds its skill and few others', () => {
   for (const skill of wilds.skills) {
     const found = wilds.skills.filter((other) => matcherFor(skill.nameJa)(searchKey(other.nameJa)));

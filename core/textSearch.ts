@@ -1,6 +1,7 @@
 const ACCENTS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /['’‘`]/g;
-const SEPARATORS = /[^a-z0-9\u0370-\u03ff\u3041-\u30fa\u30fc\u4e00-\u9fff]+/;
+/** Letters of scripts that no name uses count as letters too, or typing them would match every name. */
+const SEPARATORS = /[^a-z0-9\u0370-\u1fff\u3041-\u30fa\u30fc\u3400-\u9fff]+/;
 
 const wordsOf = (text: string): string[] =>
   text.normalize('NFKD').toLowerCase().replace(ACCENTS, '').replace(APOSTROPHES, '').split(SEPARATORS);
