@@ -1,13 +1,13 @@
 import { z } from 'zod';
+import { moment } from '../moment';
 
-const moment = z.number().nullable().default(null);
+const momentIfAny = moment.nullable().default(null);
 
-/** Times are milliseconds since 1970. */
 export const entitlementSchema = z.object({
   proOwned: z.boolean(),
-  perkExpiresAt: moment,
-  lastAdShownAt: moment,
-  lastAdClosedAt: moment,
+  perkExpiresAt: momentIfAny,
+  lastAdShownAt: momentIfAny,
+  lastAdClosedAt: momentIfAny,
 });
 
 export type Entitlement = z.infer<typeof entitlementSchema>;

@@ -119,3 +119,7 @@ test('ads are five real minutes apart, whatever happens to the clock or the app'
   );
   expect(shownInAll).toBeGreaterThan(100);
 });
+
+test('a stored time that no date can show is refused', () => {
+  expect(entitlementSchema.safeParse({ proOwned: false, perkExpiresAt: 1e99 }).success).toBe(false);
+});

@@ -3,13 +3,11 @@ import { z } from 'zod';
 import type { RegisteredCharm } from '@/core/charms/records';
 import type { Wish } from '@/core/charms/wishes';
 import type { CharmTraits, SkillLevel } from '@/core/game/types';
+import { moment } from '@/core/moment';
 import { remembering } from '@/core/remembering';
 import type { SavedSet } from '@/core/sets/savedSet';
 import { listLayout } from './storedValue';
 
-const LAST_DATE = 8.64e15;
-
-const moment = z.number().refine((time) => Math.abs(time) <= LAST_DATE);
 /** "attack-boost:2 guard:1" */
 const skillList = z.string().regex(/^(?:[^ :]+:[1-9]\d?(?: (?!$)|$))*$/);
 /** One digit for each slot: "21". */
