@@ -2,7 +2,15 @@ import { wilds } from '@/core/game/wilds';
 import { level } from '@/testing/sampleRecords';
 import { EASY_QUERY, ENDGAME_QUERY } from '@/testing/searchQueries';
 import { expect, expectAccessible, tap, test } from './fixtures';
-import { choose, openSearch, pickSkills, resultCard, runSearch, setWeaponSlots } from './searchSteps';
+import {
+  holdNextSearch,
+  choose,
+  openSearch,
+  pickSkills,
+  resultCard,
+  runSearch,
+  setWeaponSlots,
+} from './searchSteps';
 import { seedStorage, storedValue } from './storedData';
 
 const defenseOf = async (card) => Number(await card.getByTestId('defense').innerText());
@@ -142,13 +150,7 @@ test('a long search shows its progress, and Cancel returns to the query', async 
   await seedStorage(page, { query: ENDGAME_QUERY });
   await page.goto('/');
   await expect(page.getByText('Counterstrike')).toBeVisible();
-  // Time runs fast, and the search is held at its first pause.
-  await page.evaluate(() => {
-    let now = performance.now();
-    performance.now = () => (now += 100);
-    const wait = window.setTimeout;
-    window.setTimeout = (task, ms) => wait(task, ms === 0 ? 600_000 : ms);
-  });
+  await holdNextSearch(page);
   await tap(page, 'Search');
   await expect(page.getByText('Searching for sets…')).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Progress' })).toBeVisible();

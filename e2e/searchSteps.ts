@@ -32,6 +32,15 @@ export async function runSearch(page) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 }
 
+/** Time runs fast, and the search is held at its first pause. */
+export const holdNextSearch = (page) =>
+  page.evaluate(() => {
+    let now = performance.now();
+    performance.now = () => (now += 100);
+    const wait = window.setTimeout;
+    window.setTimeout = (task, ms) => wait(task, ms === 0 ? 600_000 : ms);
+  });
+
 export const resultCard = (page, rank) => page.getByRole('group', { name: `Set ${rank}`, exact: true });
 
 export const suggestionCard = (page, rank) => page.getByRole('group', { name: `Charm ${rank}`, exact: true });

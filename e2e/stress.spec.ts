@@ -7,7 +7,7 @@ import { LAUNCH, launch, WEEK } from './adSteps';
 import { charmRows, fillCharm } from './charmSteps';
 import { expect, openTab, tap } from './fixtures';
 import { scanOne, test } from './scanSteps';
-import { resultCard, runSearch } from './searchSteps';
+import { holdNextSearch, resultCard, runSearch } from './searchSteps';
 import { charmRecord, makeCharms, makeSavedSets, seedStorage, storedValue, wishRecord } from './storedData';
 
 const PRO = { proOwned: true };
@@ -66,13 +66,7 @@ test.describe('with 5,000 charms and 1,000 sets', () => {
     await seedStorage(page, { charms, savedSets, query: tooMuch });
     await page.goto('/');
     await button(page, 'Search').waitFor();
-    // Time runs fast, and the search is held at its first pause.
-    await page.evaluate(() => {
-      let now = performance.now();
-      performance.now = () => (now += 100);
-      const wait = window.setTimeout;
-      window.setTimeout = (task, ms) => wait(task, ms === 0 ? 600_000 : ms);
-    });
+    await holdNextSearch(page);
     await tap(page, 'Search');
     await expect(page.getByRole('progressbar', { name: 'Progress' })).toBeVisible();
 
