@@ -4,6 +4,7 @@ import { wilds } from '@/core/game/wilds';
 import { readFrame } from '@/core/scan/readFrame';
 import type { PanelReading } from '@/core/scan/types';
 import { createTesseractReader } from '@/services/recognition/tesseract/reader';
+import os from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { printJsonLine, runCommand } from './lib/cli';
@@ -30,7 +31,7 @@ void runCommand(async () => {
   if ((language !== 'en' && language !== 'ja') || files.length === 0) throw new Error(USAGE);
 
   const langPath = path.dirname(require.resolve(`@tesseract.js-data/${MODEL_FILES[language]}`));
-  const reader = createTesseractReader({ langPath });
+  const reader = createTesseractReader({ langPath, cores: os.availableParallelism() });
   for (const file of files) {
     // A file that fails is reported, and the rest are still read.
     await runCommand(async () => {

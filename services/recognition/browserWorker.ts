@@ -9,6 +9,7 @@ const reader = createTesseractReader({
   corePath: folder,
   langPath: folder,
   workerBlobURL: false,
+  cores: navigator.hardwareConcurrency,
 });
 
 async function read({ picture, language }: ReaderRequest): Promise<ReaderReply> {

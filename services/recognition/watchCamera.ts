@@ -2,6 +2,7 @@ import { wilds } from '@/core/game/wilds';
 import { readFrame } from '@/core/scan/readFrame';
 import type { FrameReading, GameLanguage } from '@/core/scan/types';
 import type { Camera } from '../camera/types';
+import { delay } from '../delay';
 import { withTimeLimit } from '../timeLimit';
 import type { Recognizer } from './types';
 
@@ -25,8 +26,6 @@ export type Watch<Picture> = {
 };
 
 type Attempt = { reading: FrameReading } | { fault: ScanFault };
-
-const rest = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 
 async function attemptFrame<Picture>({ camera, recognizer, language }: Watch<Picture>): Promise<Attempt> {
   const taking = camera.takePicture();
@@ -59,7 +58,7 @@ export async function watchCamera<Picture>(watch: Watch<Picture>): Promise<ScanF
       if (attempt.fault === 'engine') watch.recognizer.restart?.(watch.language());
       return attempt.fault;
     }
-    await rest(failures ? REST_MS.afterFailure : REST_MS.afterFrame);
+    await delay(failures ? REST_MS.afterFailure : REST_MS.afterFrame);
   }
   return null;
 }

@@ -29,9 +29,9 @@ function turnedBox(points: Point[], angle: number): Box {
 function findBlobs(ink: Plane): Blob[] {
   const soft = soften(ink);
   const peaks = spread(soft, 7).values;
-  const strokes = soft.values.map((value, at) =>
-    value > Math.max(FAINTEST_INK, 0.55 * peaks[at]) ? value : 0,
-  );
+  const strokes = soft.values;
+  for (let at = 0; at < strokes.length; at++)
+    if (strokes[at] <= FAINTEST_INK || strokes[at] <= 0.55 * peaks[at]) strokes[at] = 0;
   const blobs: Blob[] = [];
   for (let seed = 0; seed < strokes.length; seed++) {
     if (!strokes[seed]) continue;
@@ -54,8 +54,9 @@ const mayBeText = ({ width, height, points }: Blob): boolean =>
   points.length > Math.max(4, 0.12 * width * height) && width < 8 * height && height < TEXT_HEIGHTS.most;
 
 function areNeighbours(a: Blob, b: Blob): boolean {
-  const gap = Math.max(a.left, b.left) - Math.min(a.left + a.width, b.left + b.width);
   const overlap = Math.min(a.top + a.height, b.top + b.height) - Math.max(a.top, b.top);
+  if (overlap <= 0) return false;
+  const gap = Math.max(a.left, b.left) - Math.min(a.left + a.width, b.left + b.width);
   const low = Math.min(a.height, b.height);
   const high = Math.max(a.height, b.height);
   return (
@@ -81,16 +82,16 @@ function groupNeighbours(blobs: Blob[]): Blob[][] {
 }
 
 /** The angle at which the pixels pile up most sharply into rows. */
-function slantOf(points: Point[]): number {
-  const { left, top, width, height } = turnedBox(points, 0);
+function slantOf(points: Point[], { left, top, width, height }: Box): number {
   let best = { angle: 0, sharpness: 0 };
   for (let angle = -STEEPEST; angle <= STEEPEST; angle += 0.01) {
     const rows = new Float32Array(height + width + 2);
     const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
     for (const { x, y } of points) {
       const down = (y - top) * cos - (x - left) * sin + width / 2;
-      rows[Math.floor(down)] += 1 - (down % 1);
-      rows[Math.floor(down) + 1] += down % 1;
+      const row = Math.floor(down);
+      rows[row] += 1 - (down - row);
+      rows[row + 1] += down - row;
     }
     const sharpness = rows.reduce((total, count) => total + count * count, 0);
     if (sharpness > best.sharpness) best = { angle, sharpness };
@@ -98,11 +99,17 @@ function slantOf(points: Point[]): number {
   return best.angle;
 }
 
-function cutoutOf(group: Blob[]): Cutout {
+/** Nothing for a group that is not the shape of a run. */
+function runOf(group: Blob[]): (Cutout & { contrast: number }) | [] {
   const points = group.flatMap((blob) => blob.points);
-  const angle = slantOf(points);
+  const upright = turnedBox(points, 0);
+  if (upright.height < TEXT_HEIGHTS.least || upright.width < upright.height) return [];
+  const angle = slantOf(points, upright);
+  const box = turnedBox(points, angle);
+  if (box.height < TEXT_HEIGHTS.least || box.width <= 1.5 * box.height || box.width >= 12 * box.height) return [];
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  return { box: turnedBox(points, angle), toPicture: [cos, -sin, 0, sin, cos, 0, 0, 0, 1] };
+  const contrast = Math.max(...group.map((blob) => blob.contrast));
+  return { box, toPicture: [cos, -sin, 0, sin, cos, 0, 0, 0, 1], contrast };
 }
 
 const strongest = <Item>(items: Item[], strength: (item: Item) => number, count: number): Item[] =>
@@ -111,12 +118,7 @@ const strongest = <Item>(items: Item[], strength: (item: Item) => number, count:
 /** The likeliest runs, few enough that a busy picture cannot stall the scan. */
 export function findRuns(ink: Plane): Cutout[] {
   const blobs = strongest(findBlobs(ink).filter(mayBeText), (blob) => blob.contrast, MOST_BLOBS);
-  const runs = groupNeighbours(blobs)
-    .map((group) => ({ ...cutoutOf(group), contrast: Math.max(...group.map((blob) => blob.contrast)) }))
-    .filter(
-      ({ box }) =>
-        box.height >= TEXT_HEIGHTS.least && box.width > 1.5 * box.height && box.width < 12 * box.height,
-    );
+  const runs = groupNeighbours(blobs).flatMap(runOf);
   return strongest(runs, ({ contrast }) => contrast, MOST_RUNS).filter(
     ({ contrast }) => contrast > 0.3 * runs[0].contrast,
   );

@@ -28,7 +28,7 @@ function toImage({ width, height, values }: Plane, gamma: number): Uint8Array {
 }
 
 export async function readCutout(
-  worker: Tesseract.Worker,
+  engine: Tesseract.Scheduler,
   ink: Plane,
   { box, toPicture }: Cutout,
   look: Look,
@@ -42,6 +42,6 @@ export async function readCutout(
   const line = warp(ink, chain(toText, intoBox(text, box), toPicture), size);
   const image = toImage(line, look.gamma);
   // Tesseract takes any bytes, though its types ask for Node's.
-  const { data } = await worker.recognize(image as Buffer);
+  const { data } = await engine.addJob('recognize', image as Buffer);
   return { text: data.text.trim(), confidence: data.confidence };
 }

@@ -29,17 +29,17 @@ function lineAt({ box, toPicture }: Cutout, text: string): TextLine {
   return { text, box: boxAround(corners), corners };
 }
 
-function readRoughly(worker: Tesseract.Worker, light: Plane): Promise<TextLine[]> {
+function readRoughly(engine: Tesseract.Scheduler, light: Plane): Promise<TextLine[]> {
   const ink = inkOf(light);
   return Promise.all(
     findRuns(ink).map(async (run) => {
-      const { text, confidence } = await readCutout(worker, ink, run, PLAIN_LOOK);
+      const { text, confidence } = await readCutout(engine, ink, run, PLAIN_LOOK);
       return lineAt(run, confidence >= LEAST_CONFIDENCE ? text : '');
     }),
   );
 }
 
-function readPanel(worker: Tesseract.Worker, light: Plane, toFrame: Perspective, vocabulary: Vocabulary) {
+function readPanel(engine: Tesseract.Scheduler, light: Plane, toFrame: Perspective, vocabulary: Vocabulary) {
   const cuts = FIELDS.flatMap((field) => {
     const cut = cutField(light, toFrame, field.place);
     return cut ? { ...cut, field } : [];
@@ -50,14 +50,14 @@ function readPanel(worker: Tesseract.Worker, light: Plane, toFrame: Perspective,
     .filter(({ box }) => box.contrast >= faintest)
     .map(async ({ field, ink, box, toPicture }) => {
       const read = async (look: Look) =>
-        (await readCutout(worker, ink, { box, toPicture: UNCHANGED }, look)).text;
+        (await readCutout(engine, ink, { box, toPicture: UNCHANGED }, look)).text;
       return { box, toPicture, text: await readField(field, vocabulary, read) };
     });
 }
 
 /** The text of the detail panels in a picture. */
 export async function readLines(
-  worker: Tesseract.Worker,
+  engine: Tesseract.Scheduler,
   picture: Pixels,
   language: GameLanguage,
 ): Promise<TextLine[]> {
@@ -68,10 +68,10 @@ export async function readLines(
     lightness,
   );
 
-  const rough = await readRoughly(worker, light);
+  const rough = await readRoughly(engine, light);
   const fields = await Promise.all(
     findPanels(rough, language).flatMap(({ toFrame }) =>
-      readPanel(worker, light, toFrame, vocabularyOf(wilds, language)),
+      readPanel(engine, light, toFrame, vocabularyOf(wilds, language)),
     ),
   );
   return fields.map(({ box, toPicture, text }) =>

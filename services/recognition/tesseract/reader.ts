@@ -5,6 +5,10 @@ import { cropPixels } from './cropPixels';
 import { readLines } from './readLines';
 
 const MODELS = { en: 'eng', ja: 'jpn' };
+const MOST_WORKERS = 3;
+
+/** `langPath` is a folder with eng.traineddata.gz, jpn.traineddata.gz or both, from @tesseract.js-data's 4.0.0_best_int. */
+type ReaderOptions = Partial<Tesseract.WorkerOptions> & { cores: number };
 
 function startWorker(
   language: GameLanguage,
@@ -31,32 +35,40 @@ function startWorker(
   });
 }
 
-/**
- * `options.langPath` is a folder with eng.traineddata.gz, jpn.traineddata.gz or both, from the 4.0.0_best_int
- * folders of @tesseract.js-data. A language is loaded when it is first asked for.
- */
-export function createTesseractReader(options: Partial<Tesseract.WorkerOptions>) {
-  const workers = new Map<GameLanguage, Promise<Tesseract.Worker>>();
+/** A frame is about 30 small readings, which several workers share. One core is left for the page. */
+async function startEngine(language: GameLanguage, { cores, ...options }: ReaderOptions) {
+  const count = Math.max(1, Math.min(MOST_WORKERS, cores - 1));
+  const starts = Array.from({ length: count }, () => startWorker(language, options));
+  const engine = Tesseract.createScheduler();
+  await Promise.allSettled(starts.map(async (start) => engine.addWorker(await start)));
+  // Fewer workers will do. With none, this gives the reason.
+  if (engine.getNumWorkers() === 0) await starts[0];
+  return engine;
+}
+
+/** A language is loaded when it is first asked for. */
+export function createTesseractReader(options: ReaderOptions) {
+  const engines = new Map<GameLanguage, Promise<Tesseract.Scheduler>>();
 
   return {
     async recognize(picture: Pixels, language: GameLanguage): Promise<Frame> {
-      const worker = workers.get(language) ?? startWorker(language, options);
-      workers.set(language, worker);
+      const engine = engines.get(language) ?? startEngine(language, options);
+      engines.set(language, engine);
       // The next frame tries again, since a browser may have been offline.
-      worker.catch(() => workers.delete(language));
+      engine.catch(() => engines.delete(language));
       return {
         width: picture.width,
         height: picture.height,
-        lines: await readLines(await worker, picture, language),
+        lines: await readLines(await engine, picture, language),
         readPixels: async (region, width) => cropPixels(picture, region, width),
       };
     },
 
     async close(): Promise<void> {
-      const started = [...workers.values()];
-      workers.clear();
+      const started = [...engines.values()];
+      engines.clear();
       // One that failed to start has nothing to stop, and `recognize` has reported it.
-      await Promise.allSettled(started.map(async (worker) => (await worker).terminate()));
+      await Promise.allSettled(started.map(async (engine) => (await engine).terminate()));
     },
   };
 }
