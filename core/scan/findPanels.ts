@@ -33,6 +33,8 @@ const MOST_PANELS = 3;
 
 const edgeOf = (span: Span, place: Place): Point => (place.align === 'left' ? span.start : span.end);
 const middleOf = ({ start, end }: Span): Point => between(start, end);
+/** A fixed label has one place, whereas a skill's name or level could be on any card. */
+const isFixed = ({ places }: Label): boolean => places.length === 1;
 const isInColumn = ({ x }: Point): boolean => x >= 0 && x <= PANEL_WIDTH;
 
 /** Whether a text would be about level, and about as high as the game's, on this panel. */
@@ -43,25 +45,24 @@ function looksRight(toPanel: Perspective, { start, end, height }: Span): boolean
 }
 
 /** The nearest label to each place that has one within reach. */
-function matchLabels(toPanel: Perspective, labels: Label[]): (Match & { miss: number })[] {
+function matchLabels(toPanel: Perspective, labels: Label[], reach: number): (Match & { miss: number })[] {
   const nearest = new Map<Place, Match & { miss: number }>();
   for (const span of labels) {
     // A label's places are one above another.
     const first = span.places[0];
     const edge = project(toPanel, edgeOf(span, first));
     const across = (edge.x - first.x) * (first.align === 'right' ? RIGHT_SLACK : 1);
-    if (across > REACH || across < -REACH) continue;
+    if (across > reach || across < -reach) continue;
     for (const place of span.places) {
       const miss = Math.hypot(across, edge.y - place.y);
-      if (miss < (nearest.get(place)?.miss ?? REACH)) nearest.set(place, { span, place, miss });
+      if (miss < (nearest.get(place)?.miss ?? reach)) nearest.set(place, { span, place, miss });
     }
   }
   return [...nearest.values()];
 }
 
-/** Any two labels with one place each fix a position, size and turn. The pair that explains the most comes first. */
-function guessPanels(labels: Label[]): { pair: Label[]; toPanel: Perspective }[] {
-  const fixed = labels.filter(({ places }) => places.length === 1);
+/** Any two fixed labels give a position, size and turn. The pair that explains the most comes first. */
+function guessPanels(fixed: Label[]): { pair: Label[]; toPanel: Perspective }[] {
   return fixed
     .flatMap((a, at) =>
       fixed
@@ -75,7 +76,11 @@ function guessPanels(labels: Label[]): { pair: Label[]; toPanel: Perspective }[]
         pair.map(({ places }) => places[0]),
       );
       if (!pair.every((label) => looksRight(toPanel, label))) return [];
-      return { pair, toPanel, score: sum(matchLabels(toPanel, labels).map(({ miss }) => REACH - miss)) };
+      return {
+        pair,
+        toPanel,
+        score: sum(matchLabels(toPanel, fixed, REACH).map(({ miss }) => REACH - miss)),
+      };
     })
     .sort((a, b) => b.score - a.score);
 }
@@ -89,11 +94,13 @@ const cluesFrom = ({ span, place }: Match): Clue[] => [
 /** Each fit brings texts further from the first pair within reach of the next, until no more come. */
 function fitPanel(guess: Perspective, labels: Label[]): Perspective {
   const plausible = labels.filter((label) => looksRight(guess, label));
-  let toPanel = guess;
+  const fitTo = (matches: Match[]) => fitToClues(guess, matches.flatMap(cluesFrom));
+  // Fixed labels come first: on a panel seen at an angle, the guess alone can be a whole card out.
+  let toPanel = fitTo(matchLabels(guess, plausible.filter(isFixed), 2 * REACH));
   for (let used = 0; ;) {
-    const matches = matchLabels(toPanel, plausible);
+    const matches = matchLabels(toPanel, plausible, REACH);
     if (matches.length <= used) return toPanel;
-    toPanel = fitToClues(guess, matches.flatMap(cluesFrom));
+    toPanel = fitTo(matches);
     used = matches.length;
   }
 }
@@ -122,7 +129,7 @@ export function findPanels(lines: readonly TextLine[], language: GameLanguage): 
   // A lone character is more often a card's icon than a name.
   const names = glyphsByLine.filter((line) => line.length > 1).map(asName);
   let labels = [...findLabels(glyphs, language), ...names];
-  const guesses = guessPanels(labels);
+  const guesses = guessPanels(labels.filter(isFixed));
   const panels: Panel[] = [];
   while (panels.length < MOST_PANELS) {
     const guess = guesses.find(({ pair }) => pair.every((label) => labels.includes(label)));

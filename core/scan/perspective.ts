@@ -55,7 +55,7 @@ export function aligning([a, b]: Point[], [toA, toB]: Point[]): Perspective {
 }
 
 /** How far each term is expected to stray from the guess. It holds the fit steady where clues are few. */
-const LEEWAY = [0.1, 0.1, 30, 0.1, 0.1, 30, 0.0005, 0.0005];
+const LEEWAY = [0.3, 0.1, 30, 0.1, 0.3, 30, 0.0005, 0.0005];
 /** A clue that misses by this many panel units counts half as much in the next round. */
 const USUAL_MISS = 2;
 const ROUNDS = 4;
