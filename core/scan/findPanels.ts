@@ -17,8 +17,10 @@ import { UNREADABLE } from './names';
 import { aligning, fitToClues, invert, project, type Clue, type Perspective } from './perspective';
 import type { GameLanguage, Point, TextLine } from './types';
 
+/** `nameEnd` is how far across the panel the name reaches. */
+export type CardText = { name: string; nameEnd: number; level: string };
 /** Folded texts, empty where nothing was recognised. */
-export type PanelText = { name: string; rarity: string; cards: { name: string; level: string }[] };
+export type PanelText = { name: string; rarity: string; cards: CardText[] };
 export type Panel = { text: PanelText; toFrame: Perspective };
 
 type Match = { span: Span; place: Place };
@@ -107,18 +109,23 @@ function fitPanel(guess: Perspective, labels: Label[]): Perspective {
 
 function readFields(toPanel: Perspective, glyphs: Span[]): PanelText {
   const placed = glyphs
-    .map((glyph) => ({ text: glyph.text, at: project(toPanel, middleOf(glyph)) }))
+    .map((glyph) => ({ text: glyph.text, end: glyph.end, at: project(toPanel, middleOf(glyph)) }))
     .filter(({ at }) => isInColumn(at));
-  const textAt = (place: Place) => {
+  const fieldAt = (place: Place) => {
     const field = fieldBox(place);
     const inside = placed.filter(({ at }) => isInside(at, field)).sort((a, b) => a.at.x - b.at.x);
-    const startsLate = inside.length > 0 && inside[0].at.x > place.x + LATE_START;
-    return (startsLate ? UNREADABLE : '') + textOf(inside);
+    if (inside.length === 0) return { text: '', end: place.x };
+    const startsLate = inside[0].at.x > place.x + LATE_START;
+    const end = project(toPanel, inside[inside.length - 1].end).x;
+    return { text: (startsLate ? UNREADABLE : '') + textOf(inside), end };
   };
   return {
-    name: textAt(CHARM_NAME),
-    rarity: textAt(RARITY),
-    cards: CARDS.map(({ name, level }) => ({ name: textAt(name), level: textAt(level) })),
+    name: fieldAt(CHARM_NAME).text,
+    rarity: fieldAt(RARITY).text,
+    cards: CARDS.map(({ name, level }) => {
+      const { text, end } = fieldAt(name);
+      return { name: text, nameEnd: end, level: fieldAt(level).text };
+    }),
   };
 }
 

@@ -1,6 +1,6 @@
 // From a panel's text to all that it may mean, before the roll tables have their say.
 import type { CharmRarity, ForgedCharm } from '../game/types';
-import type { PanelText } from './findPanels';
+import type { CardText, PanelText } from './findPanels';
 import { CHARM_WORD } from './labels';
 import { ONE_DOT_APART, possibleItems, UNREADABLE } from './names';
 import type { Vocabulary } from './vocabulary';
@@ -48,7 +48,7 @@ export function interpret(
   const count =
     cards.map(({ skillIds, level }) => skillIds.length > 0 || level !== null).lastIndexOf(true) + 1;
   if (count === 0 || count > cardsInView) return null;
-  const next: PanelText['cards'][number] | undefined = text.cards[count];
+  const next: CardText | undefined = text.cards[count];
   return {
     names: charmsIn(text.name, vocabulary),
     rarity: rarityIn(text.rarity),

@@ -77,3 +77,10 @@ export function possibleItems<Item>(names: Names<Item>, text: string): Item[] {
     .filter(({ shared, faults }) => shared > 0 && (shared >= needed || faults <= likeliest.faults))
     .flatMap(({ name }) => names.get(name)!);
 }
+
+/** Whether a text is one name, and is also what hiding part of another would leave. */
+export function isAlsoPartOfName(names: Names<unknown>, text: string): boolean {
+  if (!names.has(text)) return false;
+  const withGaps = new RegExp([...text].join('.*'), 'g');
+  return [...names.keys()].join('\n').match(withGaps)!.length > 1;
+}

@@ -2,7 +2,7 @@
 // so that later scans need no network.
 import type { GameLanguage, Pixels, TextLine } from '@/core/scan/types';
 import { ENGINE_FOLDER, READER_SCRIPT, type ReaderReply, type ReaderRequest } from './browserProtocol';
-import { cropPixels } from './tesseract/cropPixels';
+import { asFrame } from './tesseract/cropPixels';
 import type { Recognizer } from './types';
 
 /** One each, so that a language which cannot load does not take the other with it. */
@@ -33,12 +33,7 @@ const readLines = (request: ReaderRequest): Promise<TextLine[]> =>
 
 export const recognizer: Recognizer<Pixels> = {
   async recognize(picture, language) {
-    return {
-      width: picture.width,
-      height: picture.height,
-      lines: await readLines({ picture, language }),
-      readPixels: async (region, width) => cropPixels(picture, region, width),
-    };
+    return { ...asFrame(picture), lines: await readLines({ picture, language }) };
   },
   restart,
 };

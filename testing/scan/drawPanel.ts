@@ -21,6 +21,8 @@ export type Drawing = {
   shift?: number;
   /** Washes out the slot bar, so that the slots have to be asked for. */
   glare?: boolean;
+  /** A spot of glare on a card, in panel units. */
+  spot?: Box;
   /** The colour of a decoration in the first slot. */
   socketed?: number[];
   /** Changes a text as an engine might misread it. An empty text is dropped. */
@@ -86,6 +88,7 @@ function patchesOf(charm: CharmSpec, drawing: Drawing): Patch[] {
     bar(40, 20),
     ...charm.skills.map((_, at) => bar(layout.CARDS[at].name.y - 10, 37)),
     ...(drawing.glare ? [{ ...bar(38, 24, grey(235)), left: 125, width: 100 }] : slotPatches(charm, drawing)),
+    ...(drawing.spot ? [{ ...drawing.spot, colour: grey(235) }] : []),
   ];
 }
 
@@ -109,6 +112,18 @@ function viewOf({ scale = 2.5, tilt = 0, keystone = 0, squeeze = 0, shift = 0 }:
 
 const widthOf = (text: string) => [...text].reduce((total, one) => total + (one > '~' ? 13 : 6.5), 0);
 
+function namePatches(charm: CharmSpec, { language }: Drawing): Patch[] {
+  return textsOf(charm, { language })
+    .filter(({ place }) => layout.CARDS.some(({ name }) => name === place))
+    .map(({ place, text }) => ({
+      left: place.x,
+      top: place.y - 4,
+      width: widthOf(text),
+      height: 8,
+      colour: grey(140),
+    }));
+}
+
 function lineOf(text: string, place: layout.Place, toFrame: Perspective): TextLine {
   const start = place.align === 'left' ? place.x : place.x - widthOf(text);
   const runOf = (part: string, index: number): TextRun => {
@@ -125,11 +140,11 @@ function lineOf(text: string, place: layout.Place, toFrame: Perspective): TextLi
   return { ...runOf(text, 0), words: [...text.matchAll(/\S+/g)].map((word) => runOf(word[0], word.index)) };
 }
 
-/** The panel as a faultless engine would give it: canned lines, and pixels that have all but the text. */
+/** The panel as a faultless engine would give it: canned lines, and pixels with a pale bar for each skill's name. */
 export function drawPanel(charm: CharmSpec, drawing: Drawing = {}): Frame {
   const { toFrame, ...size } = viewOf(drawing);
   const toPanel = invert(toFrame);
-  const patches = patchesOf(charm, drawing).reverse();
+  const patches = [...patchesOf(charm, drawing), ...namePatches(charm, drawing)].reverse();
   const colourAt = (point: Point) => {
     const { x, y } = project(toPanel, point);
     const isHere = ({ left, top, width, height }: Box) =>

@@ -1,4 +1,4 @@
-import type { Box, Pixels } from '@/core/scan/types';
+import type { Box, Frame, Pixels } from '@/core/scan/types';
 
 /** A region scaled to `width` pixels across. Each new pixel is the mean of those that it covers. */
 export function cropPixels(picture: Pixels, region: Box, width: number): Pixels {
@@ -10,7 +10,9 @@ export function cropPixels(picture: Pixels, region: Box, width: number): Pixels 
     const top = region.top + row * stepDown;
     for (let column = 0; column < width; column++, to += 4) {
       const left = region.left + column * step;
-      let [red, green, blue] = [0, 0, 0];
+      let red = 0;
+      let green = 0;
+      let blue = 0;
       for (let y = Math.floor(top); y < Math.min(top + stepDown, picture.height); y++) {
         const down = (Math.min(y + 1, top + stepDown) - Math.max(y, top)) / stepDown;
         for (let x = Math.floor(left); x < Math.min(left + step, picture.width); x++) {
@@ -29,3 +31,10 @@ export function cropPixels(picture: Pixels, region: Box, width: number): Pixels 
   }
   return { width, height, data };
 }
+
+/** A frame of a picture that is in memory, still without its lines. */
+export const asFrame = (picture: Pixels): Omit<Frame, 'lines'> => ({
+  width: picture.width,
+  height: picture.height,
+  readPixels: async (region, width) => cropPixels(picture, region, width),
+});

@@ -1,15 +1,20 @@
 // Cuts one field out of a panel whose position is known, upright and without the icons beside it.
-import { fieldBox, type Place } from '@/core/scan/layout';
+import { boxAround, cornersOf } from '@/core/scan/geometry';
+import { CARDS, CHARM_LEVEL, CHARM_NAME, fieldBox, type Place } from '@/core/scan/layout';
 import { chain, intoBox, type Perspective } from '@/core/scan/perspective';
 import { warp, type Plane } from '@/core/scan/plane';
 import type { Box } from '@/core/scan/types';
 import { FAINTEST_INK, inkOf, soften } from './ink';
 
 /** Pixels to a panel unit. */
-const ZOOM = 3;
+export const ZOOM = 3;
 /** In pixels: wider than any space inside a name, and than any gap between a character's strokes. */
 const GAPS = { across: 13 * ZOOM, down: 2 * ZOOM };
 const STROKE_SHARE = 0.4;
+
+export const AROUND_FIELDS = boxAround(
+  [CHARM_NAME, CHARM_LEVEL, CARDS[2].level].map(fieldBox).flatMap(cornersOf),
+);
 
 /** The stretch of marked positions that is nearest to `from`, ending at gaps wider than `gap`. */
 function stretchNear(marked: boolean[], from: number, gap: number): [number, number] | undefined {
@@ -48,18 +53,17 @@ function textBox(ink: Plane, { align }: Place): (Box & { contrast: number }) | u
 }
 
 /** The field's ink and the box of its text, or nothing if it is blank. */
-export function cutField(light: Plane, toFrame: Perspective, place: Place) {
+export function cutField(light: Plane, toLight: Perspective, place: Place) {
   const field = fieldBox(place);
   const size = { width: Math.round(field.width * ZOOM), height: field.height * ZOOM };
-  const toPicture = chain(intoBox(size, field), toFrame);
-  const ink = inkOf(warp(light, toPicture, size));
+  const toPanel = intoBox(size, field);
+  const ink = inkOf(warp(light, chain(toPanel, toLight), size));
   const box = textBox(ink, place);
   if (!box) return undefined;
-  const isNear = (at: number, start: number, size: number) => at >= start - ZOOM && at < start + size + ZOOM;
-  const values = ink.values.map((value, at) =>
-    isNear(at % ink.width, box.left, box.width) && isNear(Math.floor(at / ink.width), box.top, box.height)
-      ? value
-      : 0,
-  );
-  return { ink: { ...ink, values }, box, toPicture };
+  // All but the text and a unit around it is wiped.
+  const values = new Float32Array(ink.values.length);
+  const [left, right] = [Math.max(0, box.left - ZOOM), Math.min(ink.width, box.left + box.width + ZOOM)];
+  for (let y = Math.max(0, box.top - ZOOM); y < Math.min(ink.height, box.top + box.height + ZOOM); y++)
+    values.set(ink.values.subarray(y * ink.width + left, y * ink.width + right), y * ink.width + left);
+  return { ink: { ...ink, values }, box, toPanel };
 }

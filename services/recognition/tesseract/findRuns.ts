@@ -106,7 +106,8 @@ function runOf(group: Blob[]): (Cutout & { contrast: number }) | [] {
   if (upright.height < TEXT_HEIGHTS.least || upright.width < upright.height) return [];
   const angle = slantOf(points, upright);
   const box = turnedBox(points, angle);
-  if (box.height < TEXT_HEIGHTS.least || box.width <= 1.5 * box.height || box.width >= 12 * box.height) return [];
+  if (box.height < TEXT_HEIGHTS.least || box.width <= 1.5 * box.height || box.width >= 12 * box.height)
+    return [];
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   const contrast = Math.max(...group.map((blob) => blob.contrast));
   return { box, toPicture: [cos, -sin, 0, sin, cos, 0, 0, 0, 1], contrast };

@@ -1,4 +1,5 @@
 // Tesseract is often sure and wrong, as when it reads 氷 as 水. So a field is read in several ways, which must agree.
+import type { PanelText } from '@/core/scan/findPanels';
 import { charmsIn, levelIn, rarityIn, skillsIn } from '@/core/scan/interpret';
 import {
   CARDS,
@@ -13,8 +14,13 @@ import { fold, ONE_DOT_APART, UNREADABLE } from '@/core/scan/names';
 import { withoutTier, type Vocabulary } from '@/core/scan/vocabulary';
 import { PLAIN_LOOK, type Look } from './readCutout';
 
-/** `meaningOf` is falsy for a text that says nothing definite. A label has none, and is read once. */
-export type Field = { place: Place; meaningOf?: (folded: string, vocabulary: Vocabulary) => unknown };
+/** A label has only its place, and is read once. */
+type Field = {
+  place: Place;
+  textIn?: (rough: PanelText) => string;
+  /** Falsy for a text that says nothing definite. */
+  meaningOf?: (folded: string, vocabulary: Vocabulary) => unknown;
+};
 
 /** The wide one comes early because it shows the dot on 氷. */
 const LOOKS: Look[] = [
@@ -31,34 +37,42 @@ export const FIELDS: Field[] = [
   ...[CHARM_LEVEL, SLOTS_LABEL, SKILLS_HEADING].map((place) => ({ place })),
   {
     place: CHARM_NAME,
+    textIn: ({ name }) => name,
     meaningOf: (text, vocabulary) =>
       onlyOf([...new Set(charmsIn(text, vocabulary).map(({ name }) => withoutTier(name)))]),
   },
-  { place: RARITY, meaningOf: rarityIn },
-  ...CARDS.flatMap(({ name, level }): Field[] => [
-    { place: name, meaningOf: (text, vocabulary) => onlyOf(skillsIn(text, vocabulary)) },
-    { place: level, meaningOf: levelIn },
+  { place: RARITY, textIn: ({ rarity }) => rarity, meaningOf: rarityIn },
+  ...CARDS.flatMap(({ name, level }, at): Field[] => [
+    {
+      place: name,
+      textIn: ({ cards }) => cards[at].name,
+      meaningOf: (text, vocabulary) => onlyOf(skillsIn(text, vocabulary)),
+    },
+    { place: level, textIn: ({ cards }) => cards[at].level, meaningOf: levelIn },
   ]),
 ];
 
 /** The Japanese model lacks 嚇 and 渾. No other name has the character beside either. */
 const restoreKanji = (text: string): string => text.replace(/^威 ?./, '威嚇').replace(/^. ?身/, '渾身');
 
-/** Two readings that agree are enough, but water and ice get every look. */
+/** Two readings that agree are enough, and the rough pass's can be one, but water and ice get every look. */
 export async function readField(
-  { meaningOf }: Field,
+  { textIn, meaningOf }: Field,
+  rough: PanelText,
   vocabulary: Vocabulary,
   read: (look: Look) => Promise<string>,
 ): Promise<string> {
-  if (!meaningOf) return read(PLAIN_LOOK);
+  if (!textIn || !meaningOf) return read(PLAIN_LOOK);
+  const roughMeaning = meaningOf(textIn(rough), vocabulary);
   let vague = '';
   let definite: { text: string; meaning: unknown } | undefined;
   for (const look of LOOKS) {
     const text = restoreKanji(await read(look));
     const meaning = meaningOf(fold(text), vocabulary);
     if (meaning && definite && meaning !== definite.meaning) return UNREADABLE;
-    if (meaning && definite && !ONE_DOT_APART.test(fold(text))) return definite.text;
+    const isConfirmed = meaning && (definite || meaning === roughMeaning);
     if (meaning) definite ??= { text, meaning };
+    if (isConfirmed && !ONE_DOT_APART.test(fold(text))) break;
     vague ||= text;
   }
   return definite?.text ?? vague;

@@ -1,14 +1,15 @@
 // Two passes: a rough one over the picture finds the panels, and a careful one reads their fields.
 import { wilds } from '@/core/game/wilds';
-import { findPanels } from '@/core/scan/findPanels';
+import { cropAround } from '@/core/scan/cropAround';
+import { findPanels, type Panel } from '@/core/scan/findPanels';
 import { boxAround, cornersOf } from '@/core/scan/geometry';
-import { chain, intoBox, project, UNCHANGED, type Perspective } from '@/core/scan/perspective';
-import { luma, planeOf, type Plane } from '@/core/scan/plane';
+import { chain, intoBox, project, UNCHANGED } from '@/core/scan/perspective';
+import { luma, planeOf } from '@/core/scan/plane';
 import type { GameLanguage, Pixels, TextLine } from '@/core/scan/types';
 import { vocabularyOf, type Vocabulary } from '@/core/scan/vocabulary';
 import type Tesseract from 'tesseract.js';
-import { cropPixels } from './cropPixels';
-import { cutField } from './cutField';
+import { asFrame, cropPixels } from './cropPixels';
+import { AROUND_FIELDS, cutField, ZOOM } from './cutField';
 import { findRuns } from './findRuns';
 import { inkOf } from './ink';
 import { PLAIN_LOOK, readCutout, type Cutout, type Look } from './readCutout';
@@ -29,30 +30,45 @@ function lineAt({ box, toPicture }: Cutout, text: string): TextLine {
   return { text, box: boxAround(corners), corners };
 }
 
-function readRoughly(engine: Tesseract.Scheduler, light: Plane): Promise<TextLine[]> {
-  const ink = inkOf(light);
+function readRoughly(engine: Tesseract.Scheduler, picture: Pixels): Promise<TextLine[]> {
+  const whole = { left: 0, top: 0, width: picture.width, height: picture.height };
+  const shrink = Math.sqrt(MOST_PIXELS / (picture.width * picture.height));
+  const shrunk = shrink < 1 ? cropPixels(picture, whole, Math.ceil(picture.width * shrink)) : picture;
+  const ink = inkOf(planeOf(shrunk, lightness));
   return Promise.all(
     findRuns(ink).map(async (run) => {
       const { text, confidence } = await readCutout(engine, ink, run, PLAIN_LOOK);
-      return lineAt(run, confidence >= LEAST_CONFIDENCE ? text : '');
+      const toPicture = chain(run.toPicture, intoBox(ink, whole));
+      return lineAt({ ...run, toPicture }, confidence >= LEAST_CONFIDENCE ? text : '');
     }),
   );
 }
 
-function readPanel(engine: Tesseract.Scheduler, light: Plane, toFrame: Perspective, vocabulary: Vocabulary) {
+/** From the picture's own pixels, since the rough pass may have shrunk it. */
+async function readPanel(
+  engine: Tesseract.Scheduler,
+  picture: Pixels,
+  { text: rough, toFrame }: Panel,
+  vocabulary: Vocabulary,
+): Promise<TextLine[]> {
+  const crop = await cropAround(asFrame(picture), toFrame, AROUND_FIELDS, ZOOM);
+  if (!crop) return [];
+  const light = planeOf(crop.pixels, lightness);
   const cuts = FIELDS.flatMap((field) => {
-    const cut = cutField(light, toFrame, field.place);
+    const cut = cutField(light, crop.toCrop, field.place);
     return cut ? { ...cut, field } : [];
   });
   // An empty card's place shows the scenery behind the panel, which is far fainter than text.
   const faintest = FAINT_SHARE * Math.max(...cuts.map(({ box }) => box.contrast));
-  return cuts
+  const lines = cuts
     .filter(({ box }) => box.contrast >= faintest)
-    .map(async ({ field, ink, box, toPicture }) => {
+    .map(async ({ field, ink, box, toPanel }) => {
       const read = async (look: Look) =>
         (await readCutout(engine, ink, { box, toPicture: UNCHANGED }, look)).text;
-      return { box, toPicture, text: await readField(field, vocabulary, read) };
+      const text = await readField(field, rough, vocabulary, read);
+      return lineAt({ box, toPicture: chain(toPanel, toFrame) }, text);
     });
+  return Promise.all(lines);
 }
 
 /** The text of the detail panels in a picture. */
@@ -61,20 +77,8 @@ export async function readLines(
   picture: Pixels,
   language: GameLanguage,
 ): Promise<TextLine[]> {
-  const whole = { left: 0, top: 0, width: picture.width, height: picture.height };
-  const shrink = Math.sqrt(MOST_PIXELS / (picture.width * picture.height));
-  const light = planeOf(
-    shrink < 1 ? cropPixels(picture, whole, Math.ceil(picture.width * shrink)) : picture,
-    lightness,
-  );
-
-  const rough = await readRoughly(engine, light);
-  const fields = await Promise.all(
-    findPanels(rough, language).flatMap(({ toFrame }) =>
-      readPanel(engine, light, toFrame, vocabularyOf(wilds, language)),
-    ),
-  );
-  return fields.map(({ box, toPicture, text }) =>
-    lineAt({ box, toPicture: chain(toPicture, intoBox(light, whole)) }, text),
-  );
+  const panels = findPanels(await readRoughly(engine, picture), language);
+  const vocabulary = vocabularyOf(wilds, language);
+  const lines = await Promise.all(panels.map((panel) => readPanel(engine, picture, panel, vocabulary)));
+  return lines.flat();
 }

@@ -1,7 +1,7 @@
 // Text recognition for the browser and the command line. It uses no Node or DOM API.
 import type { Frame, GameLanguage, Pixels } from '@/core/scan/types';
 import Tesseract from 'tesseract.js';
-import { cropPixels } from './cropPixels';
+import { asFrame } from './cropPixels';
 import { readLines } from './readLines';
 
 const MODELS = { en: 'eng', ja: 'jpn' };
@@ -56,12 +56,7 @@ export function createTesseractReader(options: ReaderOptions) {
       engines.set(language, engine);
       // The next frame tries again, since a browser may have been offline.
       engine.catch(() => engines.delete(language));
-      return {
-        width: picture.width,
-        height: picture.height,
-        lines: await readLines(await engine, picture, language),
-        readPixels: async (region, width) => cropPixels(picture, region, width),
-      };
+      return { ...asFrame(picture), lines: await readLines(await engine, picture, language) };
     },
 
     async close(): Promise<void> {
