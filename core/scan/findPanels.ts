@@ -63,8 +63,12 @@ function matchLabels(toPanel: Perspective, labels: Label[], reach: number): (Mat
   return [...nearest.values()];
 }
 
+const scoreOf = (toPanel: Perspective, labels: Label[]): number =>
+  sum(matchLabels(toPanel, labels, REACH).map(({ miss }) => REACH - miss));
+
 /** Any two fixed labels give a position, size and turn. The pair that explains the most comes first. */
-function guessPanels(fixed: Label[]): { pair: Label[]; toPanel: Perspective }[] {
+function guessPanels(labels: Label[]): { pair: Label[]; toPanel: Perspective }[] {
+  const fixed = labels.filter(isFixed);
   return fixed
     .flatMap((a, at) =>
       fixed
@@ -78,11 +82,7 @@ function guessPanels(fixed: Label[]): { pair: Label[]; toPanel: Perspective }[] 
         pair.map(({ places }) => places[0]),
       );
       if (!pair.every((label) => looksRight(toPanel, label))) return [];
-      return {
-        pair,
-        toPanel,
-        score: sum(matchLabels(toPanel, fixed, REACH).map(({ miss }) => REACH - miss)),
-      };
+      return { pair, toPanel, score: scoreOf(toPanel, labels) };
     })
     .sort((a, b) => b.score - a.score);
 }
@@ -98,7 +98,8 @@ function fitPanel(guess: Perspective, labels: Label[]): Perspective {
   const plausible = labels.filter((label) => looksRight(guess, label));
   const fitTo = (matches: Match[]) => fitToClues(guess, matches.flatMap(cluesFrom));
   // Fixed labels come first: on a panel seen at an angle, the guess alone can be a whole card out.
-  let toPanel = fitTo(matchLabels(guess, plausible.filter(isFixed), 2 * REACH));
+  const corrected = fitTo(matchLabels(guess, plausible.filter(isFixed), 2 * REACH));
+  let toPanel = scoreOf(corrected, plausible) > scoreOf(guess, plausible) ? corrected : guess;
   for (let used = 0; ;) {
     const matches = matchLabels(toPanel, plausible, REACH);
     if (matches.length <= used) return toPanel;
@@ -135,8 +136,10 @@ export function findPanels(lines: readonly TextLine[], language: GameLanguage): 
   const glyphs = glyphsByLine.flat();
   // A lone character is more often a card's icon than a name.
   const names = glyphsByLine.filter((line) => line.length > 1).map(asName);
-  let labels = [...findLabels(glyphs, language), ...names];
-  const guesses = guessPanels(labels.filter(isFixed));
+  const found = findLabels(glyphs, language);
+  // Any line may be a skill's name, so those are too many to weigh each guess by.
+  const guesses = guessPanels([...found, ...names.filter(isFixed)]);
+  let labels = [...found, ...names];
   const panels: Panel[] = [];
   while (panels.length < MOST_PANELS) {
     const guess = guesses.find(({ pair }) => pair.every((label) => labels.includes(label)));
