@@ -6,7 +6,7 @@ import { ONE_DOT_APART, possibleItems, UNREADABLE } from './names';
 import type { Vocabulary } from './vocabulary';
 
 /** How well the frame shows a panel. */
-export type View = { cardsInView: number; isSmall: boolean };
+type View = { cardsInView: number; isSmall: boolean };
 
 export type CardEvidence = { skillIds: string[]; level: number | null };
 
