@@ -6,7 +6,7 @@ import type { ArmorSet } from './armorSet';
 import { weaponOf, type Weapon } from './gear';
 import type { SearchQuery } from './query';
 
-export type ActiveSkill = SkillLevel & { requested: boolean };
+type ActiveSkill = SkillLevel & { requested: boolean };
 
 function skillPoints(game: Game, weapon: Weapon, set: ArmorSet): Map<string, number> {
   const points = new Map<string, number>();

@@ -49,7 +49,7 @@ function mostOpen(game, slots, missing) {
   return known.get(key);
 }
 
-export function bestOpen(game, query, pieces, charm) {
+function bestOpen(game, query, pieces, charm) {
   const weapon = weaponOf(game, query);
   const missing = missingAfter(game, query, [...pieces, charm, weapon]).sort();
   const onWeapon = ([id]) => game.skillById.get(id).category === 'weapon';
