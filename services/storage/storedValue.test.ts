@@ -56,3 +56,22 @@ test('any JSON in place of a field leaves that record read or kept, and the othe
     { numRuns: 300 },
   );
 });
+
+test('records that were read are written back whole, wherever their text had line breaks', () => {
+  const sets = makeSavedSets(4);
+  const pieces = textOf(savedSetsLayout, sets)
+    .replaceAll('\n', '')
+    .split(/(?<=[[{]|},?)/);
+  const gaps = fc.array(fc.constantFrom('', '\n', '\r\n'), { minLength: pieces.length, size: 'small' });
+  const ownText = textOf(savedSetsLayout, sets);
+  const anyText = gaps.map((gap) => pieces.map((piece, at) => piece + gap[at]).join(''));
+  fc.assert(
+    fc.property(fc.oneof(fc.constant(ownText), anyText), (text) => {
+      const kept = readValue(savedSetsLayout, text).value.slice(1).reverse();
+      expect(readValue(savedSetsLayout, textOf(savedSetsLayout, kept))).toEqual({
+        value: sets.slice(1).reverse(),
+        unreadable: [],
+      });
+    }),
+  );
+});

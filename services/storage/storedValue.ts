@@ -8,7 +8,7 @@ export type Contents<Value> = { value: Value; unreadable: string[] };
 
 export type Layout<Value> = {
   /** Null when the data as a whole is not of this kind. */
-  read(data: unknown): Contents<Value> | null;
+  read(data: unknown, text: string): Contents<Value> | null;
   toJson(contents: Contents<Value>): string;
   /** What is still whole in a damaged text. */
   salvage?(text: string): Value;
@@ -28,7 +28,7 @@ export function readValue<Value>(layout: Layout<Value>, text: string): Contents<
   const envelope = envelopeSchema.safeParse(parseJson(text)).data;
   if (!envelope) return 'damaged';
   if (envelope.format > FORMAT) return 'newer';
-  return layout.read(envelope.data) ?? 'damaged';
+  return layout.read(envelope.data, text) ?? 'damaged';
 }
 
 export const valueText = <Value>(
@@ -54,13 +54,20 @@ export const singleLayout = <Value>(schema: z.ZodType<Value>): Layout<Value> => 
   toJson: ({ value }) => JSON.stringify(value),
 });
 
+/** Each record's own text, if they stand one to a line as we write them. */
+function recordLines(text: string, count: number): string[] {
+  const lines = text.slice(text.indexOf('\n') + 1, text.lastIndexOf('\n')).split(',\n');
+  const isOneObject = (line: string) => line.startsWith('{') && line.endsWith('}') && !line.includes('\n');
+  return lines.length === count && lines.every(isOneObject) ? lines : [];
+}
+
 /** Records are checked one by one and written one to a line, so damage to one does not cost the others. */
 export function listLayout<Item extends { id: string }, Stored>(
   schema: z.ZodType<Stored>,
   unpack: (stored: Stored) => Item,
   pack: (item: Item) => Stored,
 ): Layout<Item[]> {
-  // Records never change in place, so a save packs only those that are new.
+  // Records never change in place, so a save packs only those that are new since the text was read.
   const lines = new WeakMap<Item, string>();
   function lineOf(item: Item): string {
     const line = lines.get(item) ?? JSON.stringify(pack(item));
@@ -68,22 +75,27 @@ export function listLayout<Item extends { id: string }, Stored>(
     return line;
   }
 
-  function readRecords(records: unknown[]): Contents<Item[]> {
+  function readRecords(records: unknown[], storedLines: string[]): Contents<Item[]> {
     const byId = new Map<string, Item>();
     const unreadable: string[] = [];
-    for (const record of records) {
+    records.forEach((record, at) => {
       const parsed = schema.safeParse(record);
       const item = parsed.success ? unpack(parsed.data) : null;
+      if (!item || byId.has(item.id)) return void unreadable.push(JSON.stringify(record));
       // Immer walks through all that is not yet frozen, which takes longer than the reading.
-      if (item && !byId.has(item.id)) byId.set(item.id, Object.freeze(item));
-      else unreadable.push(JSON.stringify(record));
-    }
+      byId.set(item.id, Object.freeze(item));
+      if (storedLines[at]?.includes(item.id)) lines.set(item, storedLines[at]);
+    });
     return { value: [...byId.values()], unreadable };
   }
 
   return {
-    read: (data) => (Array.isArray(data) ? readRecords(data) : null),
+    read: (data, text) => (Array.isArray(data) ? readRecords(data, recordLines(text, data.length)) : null),
     toJson: ({ value, unreadable }) => `[\n${value.map(lineOf).concat(unreadable).join(',\n')}\n]`,
-    salvage: (text) => readRecords(text.split('\n').map((line) => parseJson(line.replace(/,$/, '')))).value,
+    salvage: (text) =>
+      readRecords(
+        text.split('\n').map((line) => parseJson(line.replace(/,$/, ''))),
+        [],
+      ).value,
   };
 }
