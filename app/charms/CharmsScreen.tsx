@@ -41,15 +41,18 @@ export function CharmsScreen() {
   const remove = useSingleTap(deleteCharm);
   const hasCharms = charms.length > 0;
 
-  const scrollToTop = () => list.current?.scrollToOffset({ offset: 0, animated: false });
+  const scrollToTop = useCallback(() => list.current?.scrollToOffset({ offset: 0, animated: false }), []);
   function toggleFilters() {
     setShowsFilters(!showsFilters);
     scrollToTop();
   }
-  function search(text: string) {
-    setFilter({ ...filter, text });
-    scrollToTop();
-  }
+  const search = useCallback(
+    (text: string) => {
+      setFilter((old) => ({ ...old, text }));
+      scrollToTop();
+    },
+    [setFilter, scrollToTop],
+  );
 
   return (
     <TabScreen

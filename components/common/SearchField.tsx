@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 import { palette, radius, TOUCH_TARGET } from '@/theme/tokens';
@@ -8,7 +9,7 @@ const MAX_SEARCH_LENGTH = 100;
 
 type Props = { label: string; value: string; onChange: (text: string) => void };
 
-export function SearchField({ label, value, onChange }: Props) {
+export const SearchField = memo(function SearchField({ label, value, onChange }: Props) {
   return (
     <Searchbar
       aria-label={label}
@@ -31,7 +32,7 @@ export function SearchField({ label, value, onChange }: Props) {
       inputStyle={styles.input}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: { borderRadius: radius.md, backgroundColor: palette.ground },

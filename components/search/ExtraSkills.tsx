@@ -1,4 +1,4 @@
-import { Fragment, useMemo } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { skillLabel } from '@/core/game/skills';
 import { wilds } from '@/core/game/wilds';
@@ -11,16 +11,14 @@ import { Pill } from '../common/Pill';
 import { Row } from '../common/Row';
 import { Words } from '../common/Words';
 
-export function ExtraSkills({ set, query }: { set: ArmorSet; query: SearchQuery }) {
-  const groups = useMemo(() => {
-    const extras = extraSkills(wilds, query, set);
-    return (['armor', 'weapon'] as const)
-      .map((category) => ({
-        category,
-        skills: extras.filter(({ skillId }) => wilds.skillById.get(skillId)?.category === category),
-      }))
-      .filter(({ skills }) => skills.length > 0);
-  }, [query, set]);
+export const ExtraSkills = memo(function ExtraSkills({ set, query }: { set: ArmorSet; query: SearchQuery }) {
+  const extras = extraSkills(wilds, query, set);
+  const groups = (['armor', 'weapon'] as const)
+    .map((category) => ({
+      category,
+      skills: extras.filter(({ skillId }) => wilds.skillById.get(skillId)?.category === category),
+    }))
+    .filter(({ skills }) => skills.length > 0);
   return (
     <View role="group" aria-label="Extra skills" style={styles.extras}>
       <Words variant="caption" color="inkMuted">
@@ -40,6 +38,6 @@ export function ExtraSkills({ set, query }: { set: ArmorSet; query: SearchQuery 
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ extras: { gap: space.sm } });

@@ -26,8 +26,8 @@ export function CollectionList<Item extends { id: string }>({
   ...props
 }: Props<Item>) {
   const { status, unsaved, unreadable } = useAppSelector((state) => selectStanding(state, name));
-  // A tap is answered first, and the rows follow.
-  const drawn = useDeferredValue(records, []);
+  // The tab opens first, and its rows follow.
+  const isOpened = useDeferredValue(true, false);
   if (status !== 'open') {
     return (
       <ScrollBody>
@@ -54,7 +54,7 @@ export function CollectionList<Item extends { id: string }>({
   return (
     <CardList
       {...props}
-      data={drawn}
+      data={isOpened ? records : []}
       ListHeaderComponent={top || null}
       ListEmptyComponent={records.length === 0 ? empty : null}
       initialNumToRender={6}
