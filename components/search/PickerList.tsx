@@ -50,8 +50,6 @@ export const PickerList = memo(function PickerList({ typed, picks, onChange }: P
       ref={list}
       sections={sections}
       extraData={picks}
-      // Rows hold no state, so each letter typed rewrites them and mounts no new ones.
-      keyExtractor={(_, at) => String(at)}
       renderItem={({ item }) => (
         <PickerRow skill={item} level={levelIn(picks, item.id)} onChange={onChange} />
       )}
