@@ -1,5 +1,6 @@
 import type { Game } from '../game/indexGame';
 import type { CharmRarity, ForgedCharm } from '../game/types';
+import { groupBy } from '../lists';
 import { fold, type Names } from './names';
 import type { GameLanguage } from './types';
 
@@ -9,32 +10,12 @@ export type Vocabulary = { charms: Names<CharmRarity | ForgedCharm>; skills: Nam
 /** A forged charm's numeral is a row of strokes that engines miscount, so its skill level tells the tier. */
 export const withoutTier = (name: string): string => name.replace(/ [IV]+$|[Ⅰ-Ⅴ]$/, '');
 
-function namesOf<Row, Item>(
-  rows: Row[],
-  nameOf: (row: Row) => string,
-  itemOf: (row: Row) => Item,
-): Names<Item> {
-  const names: Names<Item> = new Map();
-  rows.forEach((row) => {
-    const name = fold(nameOf(row));
-    names.set(name, (names.get(name) ?? []).concat(itemOf(row)));
-  });
-  return names;
-}
-
 function buildVocabulary(game: Game, language: GameLanguage): Vocabulary {
   const key = language === 'ja' ? 'nameJa' : 'name';
+  const skillIds = game.skills.filter((skill) => !skill.piecesPerLevel).map((skill) => skill.id);
   return {
-    charms: namesOf(
-      [...game.charmRarities, ...game.forgedCharms],
-      (row) => withoutTier(row[key]),
-      (row) => row,
-    ),
-    skills: namesOf(
-      game.skills.filter((skill) => !skill.piecesPerLevel),
-      (skill) => skill[key],
-      (skill) => skill.id,
-    ),
+    charms: groupBy([...game.charmRarities, ...game.forgedCharms], (row) => fold(withoutTier(row[key]))),
+    skills: groupBy(skillIds, (id) => fold(game.skillById.get(id)![key])),
   };
 }
 

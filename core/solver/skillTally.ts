@@ -2,6 +2,7 @@
 import type { Game } from '../game/indexGame';
 import { pointsForLevel } from '../game/skills';
 import type { SkillLevel } from '../game/types';
+import { remembering } from '../remembering';
 
 /** A skill's points in the set that last had any, and the points that its first level takes. */
 type Tally = { setNumber: number; total: number; needed: number };
@@ -10,17 +11,10 @@ type Tally = { setNumber: number; total: number; needed: number };
 export type Share = { tally: Tally; points: number; next: Share | null };
 
 export function createTallies(game: Game) {
-  const tallies = new Map<string, Tally>();
-
-  function tallyOf(skillId: string): Tally {
-    let tally = tallies.get(skillId);
-    if (tally === undefined) {
-      const skill = game.skillById.get(skillId);
-      tally = { setNumber: -1, total: 0, needed: skill ? pointsForLevel(skill, 1) : Infinity };
-      tallies.set(skillId, tally);
-    }
-    return tally;
-  }
+  const tallyOf = remembering((skillId): Tally => {
+    const skill = game.skillById.get(skillId);
+    return { setNumber: -1, total: 0, needed: skill ? pointsForLevel(skill, 1) : Infinity };
+  });
 
   function sharesOf(skills: readonly SkillLevel[], others: Share | null = null): Share | null {
     let shares = others;
