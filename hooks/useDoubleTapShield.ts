@@ -1,8 +1,7 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { createListeners } from '@/services/listeners';
-
-const SHIELD_MS = 300;
+import { DOUBLE_TAP_MS } from '@/theme/tokens';
 
 type Spot = { x: number; y: number };
 
@@ -27,7 +26,7 @@ export function useDoubleTapShield() {
   useEffect(() => changes.add(() => setSpot(lastTouch.current)), []);
   useEffect(() => {
     if (!spot) return;
-    const timer = setTimeout(() => setSpot(null), SHIELD_MS);
+    const timer = setTimeout(() => setSpot(null), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, [spot]);
 

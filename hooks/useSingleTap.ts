@@ -1,9 +1,8 @@
 import { useCallback, useRef } from 'react';
 import type { AppThunk } from '@/store';
+import { DOUBLE_TAP_MS } from '@/theme/tokens';
 import { useServices } from './useServices';
 import { useAppDispatch } from './useStore';
-
-const DOUBLE_TAP_MS = 300;
 
 /** For a tap that takes its row away. The second half of a double tap would land on the row that has moved up. */
 export function useSingleTap(act: (id: string) => AppThunk) {

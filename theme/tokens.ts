@@ -56,6 +56,7 @@ export const radius = { sm: 8, md: 12, lg: 16, round: 999 } as const;
 export const shadow = { card: '0 4px 12px rgba(15, 23, 42, 0.06)' } as const;
 export const opacity = { pressed: 0.65 } as const;
 export const TRANSITION_MS = 180;
+export const DOUBLE_TAP_MS = 300;
 
 export const TOUCH_TARGET = 44;
 /** In a wide browser window the app keeps a phone's width. */
