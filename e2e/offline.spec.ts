@@ -47,6 +47,13 @@ test('acceptance 10: a search, a scan and a save all succeed with no network', a
   await film(ATTACK_CHARM);
   await scanOne(page, spokenCharm(ATTACK_CHARM));
   await registerSelected(page, 1);
+  await expect(page.getByText('Charm registered.')).toBeVisible();
   await expect.poll(() => storedValue(page, 'charms')).toMatchObject([ATTACK_CHARM]);
+
+  // With no weapon slots, only the scanned charm can give this weapon skill.
+  await openTab(page, 'Search');
+  await setWeaponSlots(page, []);
+  await runSearch(page);
+  await expect(resultCard(page, 1)).toContainText('Agitator 1');
   expect(requests).toEqual([]);
 });
