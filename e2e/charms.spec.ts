@@ -151,7 +151,6 @@ test('a finger scrolls the list up and down, and deletes only sideways', async (
   const swiped = await charmRows(page).nth(3).getAttribute('aria-label');
   await slideFinger(-220, 5);
   await expect(page.getByText('29 charms')).toBeVisible();
-  // The rows follow the count a moment later.
   await expect(charmRows(page).nth(3)).not.toHaveAttribute('aria-label', swiped);
   await slideFinger(-20, -300);
   await expect(page.getByText('29 charms')).not.toBeInViewport();

@@ -26,9 +26,13 @@ export const test = base.extend({
   },
 });
 
-export const tap = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const tap = (scope, name) => button(scope, name).click();
+
+export const tab = (page, name) => page.getByRole('tab', { name });
+
+export const openTab = (page, name) => tab(page, name).click();
 
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page })

@@ -5,7 +5,7 @@ import { ATTACK_CHARM } from '@/testing/scanCharms';
 import { EASY_QUERY, ENDGAME_QUERY } from '@/testing/searchQueries';
 import { LAUNCH, launch, WEEK } from './adSteps';
 import { charmRows, fillCharm } from './charmSteps';
-import { expect, openTab, tap } from './fixtures';
+import { button, expect, openTab, tap } from './fixtures';
 import { scanOne, test } from './scanSteps';
 import { holdNextSearch, resultCard, runSearch } from './searchSteps';
 import { charmRecord, makeCharms, makeSavedSets, seedStorage, storedValue, wishRecord } from './storedData';
@@ -14,7 +14,6 @@ const PRO = { proOwned: true };
 const THIRTY_SKILLS = wilds.skills.filter(({ category }) => category === 'armor').slice(0, 30);
 
 const queryFor = (skills) => ({ ...EASY_QUERY, weaponSlots: [3, 3, 3], transcended: true, skills });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const expectScreen = (page, name) =>
   expect(page.getByRole('heading', { name, exact: true }).first()).toBeVisible();
 const expectStoredCount = (page, name, count) =>
